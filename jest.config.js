@@ -14,7 +14,6 @@ const [presetPattern, ...otherPatterns] = transformIgnorePatterns;
 const shared = {
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/dev'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [
     presetPattern.replace('(?!(', `(?!(${TRANSPILED_PACKAGES.join('|')}|`),
     ...otherPatterns,
@@ -22,11 +21,19 @@ const shared = {
   clearMocks: true,
 };
 
-const native = {
-  ...shared,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
-};
+function createNativeProject(platform, testMatch) {
+  // The same Babel options as the bundler's, so tests run the React Compiler's output.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller }] },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+  };
+}
 
 module.exports = {
   watchman: false,
@@ -37,18 +44,9 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.node.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     },
-    {
-      ...native,
-      displayName: 'ios',
-      preset: 'jest-expo/ios',
-      testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts'],
-    },
-    {
-      ...native,
-      displayName: 'android',
-      preset: 'jest-expo/android',
-      testMatch: ['**/*.platform.test.ts?(x)'],
-    },
+    createNativeProject('ios', ['**/*.test.ts?(x)', '!**/*.node.test.ts']),
+    createNativeProject('android', ['**/*.platform.test.ts?(x)']),
   ],
 };
