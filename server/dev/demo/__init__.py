@@ -1,0 +1,1 @@
+"""Demo videos, their dictionary entries and the fixed model responses for them."""
