@@ -47,7 +47,7 @@ class Token:
 Analyzer = Callable[[str], list[Token]]
 """Returns the words of a text in order, without overlap, with code-point offsets and no level.
 
-The text is in NFC, has no surrogate and is at most `analysis.MAX_CHUNK_LENGTH` code points long.
+The text is in NFC, has no surrogate and is at most `tokenization.MAX_CHUNK_LENGTH` code points long.
 One thread at a time calls an analyzer.
 """
 

@@ -1,0 +1,25 @@
+"""Conversion between Simplified and Traditional Chinese."""
+
+import re
+from functools import cache
+from typing import Literal
+
+from opencc import OpenCC
+
+ChineseScript = Literal["zh-Hans", "zh-Hant"]
+
+# Taiwan writes the aspect particle 着 as 著, which Simplified text keeps only where it is read zhù.
+# OpenCC's `tw2s` knows this too, but it corrupts input that is already Simplified.
+_TAIWANESE_ASPECT_PARTICLE = re.compile("(?<![名显土原巨专编论卓昭译遗])著(?!名|作(?!业)|[称者述录])")
+
+
+def convert_chinese_script(text: str, script: ChineseScript) -> str:
+    """Return `text` written in `script`, whichever script it is in. Vocabulary is not localized."""
+    if script == "zh-Hant":
+        return str(_load_converter("s2tw").convert(text))
+    return _TAIWANESE_ASPECT_PARTICLE.sub("着", _load_converter("t2s").convert(text))
+
+
+@cache
+def _load_converter(configuration: str) -> OpenCC:
+    return OpenCC(configuration)
