@@ -1,0 +1,34 @@
+"""Hands the stand-ins to the production server."""
+
+from pathlib import Path
+
+from fastapi import APIRouter
+from pydantic import SecretStr
+
+from couplet.providers.production import create_production_providers
+from couplet.runtime import Runtime, create_runtime
+from couplet.settings import Settings
+from dev.mailer import LogMailer
+from dev.mailer import router as mailer_router
+from dev.receipt_verifier import FakeReceiptVerifier
+
+DEV_ROUTERS: list[APIRouter] = [mailer_router]
+
+
+class DevSettings(Settings):
+    secret_key: SecretStr = SecretStr("development-secret-that-production-refuses")
+    curator_emails: str = "curator@example.com"
+    max_sign_in_requests_per_address_per_hour: int = 100_000
+    dev_video_directory: Path | None = None
+
+
+def create_dev_runtime() -> Runtime:
+    settings = DevSettings()
+    providers = create_production_providers(settings)
+    providers.mailer = LogMailer()
+    providers.receipt_verifier = FakeReceiptVerifier()
+    return create_runtime(settings, providers)
+
+
+def load_demo(runtime: Runtime) -> None:
+    """Add the demo videos and dictionary entries that the database lacks."""

@@ -1,0 +1,1 @@
+"""Couplet server: HTTP API, background jobs and command-line tools."""

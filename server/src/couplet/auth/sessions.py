@@ -1,0 +1,64 @@
+"""Sessions and the JWTs that name them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from couplet.auth.models import UserSession
+from couplet.errors import UnauthorizedError
+from couplet.runtime import Runtime
+from couplet.users.locking import AccountDeletedError, lock_user
+from couplet.users.models import User
+
+SESSION_LIFETIME = timedelta(days=90)
+JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def start_session(runtime: Runtime, session: Session, user_id: UUID) -> str:
+    return issue_token(runtime, session, TokenClaims(user_id, uuid4()))
+
+
+def issue_token(runtime: Runtime, session: Session, claims: TokenClaims) -> str:
+    """Store the session with a full lifetime from now, and return a token for it."""
+    expires_at = runtime.get_now() + SESSION_LIFETIME
+    lock_user(session, claims.user_id)
+    session.merge(UserSession(id=claims.session_id, user_id=claims.user_id, expires_at=expires_at))
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
+    return jwt.encode(payload, runtime.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def decode_token(runtime: Runtime, token: str) -> TokenClaims:
+    try:
+        payload = jwt.decode(
+            token,
+            runtime.settings.secret_key.get_secret_value(),
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["sub", "sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("session_expired", "The token is invalid or expired") from error
+    return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+
+
+def load_session_user(session: Session, claims: TokenClaims) -> User:
+    row = session.execute(
+        select(User, UserSession.id)
+        .outerjoin(UserSession, UserSession.id == claims.session_id)
+        .where(User.id == claims.user_id)
+    ).first()
+    if row is None:
+        raise AccountDeletedError
+    user, session_id = row
+    if session_id is None:
+        raise UnauthorizedError("session_expired", "The session was revoked")
+    return user

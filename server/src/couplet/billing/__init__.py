@@ -1,0 +1,1 @@
+"""Purchases and the tier that they grant."""

@@ -1,0 +1,1 @@
+"""A protocol and a production adapter for each outside system."""

@@ -1,0 +1,1 @@
+"""The daily translation limit and the monthly grammar allowance."""

@@ -1,0 +1,1 @@
+"""Accounts: the profile and its deletion."""
