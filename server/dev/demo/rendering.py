@@ -57,9 +57,7 @@ def compute_keyframes(narration: Narration) -> list[tuple[float, float]]:
     return [*keyframes, (narration.duration_ms / 1000, 1.0)]
 
 
-def render_video(
-    script: Script, narration: Narration, temporary_directory: Path, output_path: Path
-) -> None:
+def render_video(script: Script, narration: Narration, temporary_directory: Path, output_path: Path) -> None:
     keyframes = compute_keyframes(narration)
     playlist = []
     for index, (seconds, progress) in enumerate(keyframes):

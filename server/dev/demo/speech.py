@@ -9,7 +9,7 @@ from dev.demo.loader import Line, Script, Timing
 
 SAMPLE_RATE = 22_050  # espeak-ng writes 16-bit mono PCM at this rate.
 SAMPLE_WIDTH = 2
-WORDS_PER_MINUTE = {"beginner": 130, "intermediate": 155, "advanced": 180}
+WORDS_PER_MINUTE = {"beginner": 130, "intermediate": 175, "advanced": 200}
 FIRST_LINE_START_MS = 500
 CUE_PADDING_MS = 400
 MINIMUM_PAUSE_MS = 1200
@@ -41,7 +41,7 @@ def synthesize_line(script: Script, line: Line, output_directory: Path) -> bytes
         check=True,
     )
     with wave.open(str(path)) as reader:
-        return reader.readframes(reader.getnframes())
+        return bytes(reader.readframes(reader.getnframes()))
 
 
 def synthesize_narration(script: Script, output_directory: Path) -> Narration:
