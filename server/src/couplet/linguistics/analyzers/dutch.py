@@ -1,0 +1,115 @@
+"""Dutch words."""
+
+from couplet.linguistics.analyzers.candidates import VERB_TAGS
+from couplet.linguistics.analyzers.lexicon import Lexicon
+from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
+from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.tokens import Analyzer
+
+_PARTICLES = """aan achter af bekend bezig bij binnen buiten deel dicht door goed in klaar kwijt
+    langs los mee mis na neer om onder op open over plaats rond samen schoon stil tegen terecht
+    terug thuis toe uit vast voor voort vooruit vrij weg"""
+_SYNTAX = Syntax(
+    lang="nl",
+    closed_words={
+        "determiner": """de het een deze die dit dat mijn jouw uw haar ons,onze>ons hun geen zo'n
+            elk,elke>elk ieder,iedere>ieder alle je?""",
+        "preverbal_pronoun": "ik jij hij zij ze wij we men",
+        "pronoun": """je u jullie me mij jou hem haar ons hen zich het dit dat die wat wie iets
+            niets alles iemand niemand iedereen elkaar""",
+        "preposition": """van in op aan met voor naar bij uit over door om tot tegen onder tussen
+            zonder na tijdens volgens sinds achter per""",
+        "infinitive_marker": "te",
+        "conjunction": "en of maar want dat als omdat toen terwijl dan hoewel",
+        "adverb": """niet ook nog al wel nu hier daar er zo toch altijd nooit vaak heel erg waar hoe
+            waarom misschien even eens alleen meer af mee toe terug te? graag eerst""",
+        "noun": "haar?",
+        "number": "één twee drie vier vijf zes zeven acht negen tien twintig honderd duizend",
+        "interjection": "ja nee hallo hoi bedankt",
+        "finite": "is,ben,bent,was,waren>zijn",
+    },
+    extra_analyses={"determiner": "zijn", "adverb": "weer weg"},
+    verb_roles={"hebben": "auxiliary", "zijn": "copula", "worden": "copula"}
+    | dict.fromkeys(["kunnen", "zullen", "willen", "moeten", "mogen", "laten"], "modal"),
+    transitions={
+        "noun": {"infinitive": 1.5, "participle": 1.5, "adjective": 0.6},
+        "preposition": {"infinitive": 0.1, "finite": 0.05},
+        "determiner": {"adjective": 3},
+        "adjective": {"noun": 3, "finite": 0.4},
+        "infinitive": {"finite": 0.5},
+        "participle": {"finite": 1, "infinitive": 2},
+        "auxiliary": {"participle": 5},
+        "modal": {"noun": 0.6},
+    },
+)
+_LONG_VOWEL = r"([aeou])\1"
+_INFLECTION = Inflection(
+    verb_probes=SuffixRules(
+        {
+            "(?<=[^aeiou])en": "t de te den ten",
+            r"([^aeiou])\1en": r"\1t \1de \1te \1ten",
+            "(?<![aeiou])([aeou])([^aeiou])en": r"\1\1\2t \1\1\2de \1\1\2te",
+            "(?<![aeiou])([aeou])ven": r"\1\1ft",
+            "(?<![aeiou])([aeou])zen": r"\1\1st",
+            "ven": "ft",
+            "zen": "st",
+            "(?<=[^aeiou])ten": "tend tende",
+            "(?<=[aeiou]{2})n|(?<=ij)n": "t nde",
+            "(?<=[aeiou]i)en": "t de",
+        }
+    ),
+    verb_relatives=SuffixRules(
+        {
+            "t?": "en t",
+            f"{_LONG_VOWEL}([^aeiou])t?": r"\1\2en",
+            "(?<![aeiou])([aeiou])([^aeiou])": r"\1\2\2en",
+            "ende?": "en",
+            "(?<=[dt])e": "",
+            "aat": "aan",
+        }
+    ),
+    verb_tags={
+        "participle": "(?:.*ge|be|ver|ont|her|er).{2,}(?:[dt]|en)|.*ende?",
+        "finite": "(?!.*ge.{3}|.*ende?$).*",
+    },
+    singulars=SuffixRules(
+        {
+            "en|'?s|n": "",
+            r"([^aeiou])\1en": r"\1",
+            "(?<![aeiou])([aeou])([^aeiou])en": r"\1\1\2",
+            "ven": "f",
+            "zen": "s",
+            "heden": "heid",
+        }
+    ),
+    plurals=SuffixRules({"": "en s je", "([^aeiou])": r"\1\1en"}),
+    adjective_bases=SuffixRules(
+        {
+            "e": "",
+            r"([^aeiou])\1e": r"\1",
+            "(?<![aeiou])([aeou])([^aeiou])e": r"\1\1\2",
+            "ve": "f",
+            "ze": "s",
+            "ële": "eel",
+        }
+    ),
+    adjective_probes=SuffixRules({"": "ste ere heid"}),
+    adjective_pattern=".{2,}(?:ig|lijk|isch|baar|zaam|loos|ief|eel|aal|air|eus)",
+    adverb_pattern="(?:daar|hier|waar|er)(?:aan|bij|door|in|mee|na|om|op|over|uit|van|voor)",
+    participle_adjective_share=0.1,
+    has_compounds=True,
+    is_infinitive_finite=True,
+)
+_TAGS_AFTER_PARTICLE = VERB_TAGS | {"infinitive_marker", "preposition", "conjunction"}
+
+
+def create_analyzer() -> Analyzer:
+    """Load the Dutch analyzer."""
+    lexicon = Lexicon("nl")
+    return SeparableVerbAnalyzer(
+        tagger=Tagger(_SYNTAX, Morphology(lexicon, _INFLECTION).find_candidates),
+        particles=frozenset(_PARTICLES.split()),
+        is_verb=lambda lemma: lexicon.get_lemma(lemma) == lemma,
+        is_particle_position=lambda next_word: next_word.tag in _TAGS_AFTER_PARTICLE,
+    )

@@ -1,0 +1,115 @@
+"""French words; an elided word and a pronoun after a hyphen are tokens of their own."""
+
+import regex
+
+from couplet.linguistics.analyzers.lexicon import Lexicon
+from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.words import APOSTROPHE, HYPHEN, LETTERS, NUMBER
+from couplet.linguistics.tokens import Analyzer
+
+_ELISION = "[cdjlmnst]|(?:jus|lors|puis|quoi)?qu"
+_HYPHENATED_PRONOUN = (
+    rf"(?:t{HYPHEN})?(?:je|tu|ils?|elles?|on|[nv]ous|[mt]oi|lui|leur|les?|la|ce|y|en|là|ci)"
+    rf"(?!\w|{HYPHEN}(?!(?:[mt]oi|[nv]ous|lui|leur|y|en)\b))"
+)
+_SYNTAX = Syntax(
+    lang="fr",
+    word_pattern=regex.compile(
+        rf"{NUMBER}|(?:{_ELISION}){APOSTROPHE}|rendez{HYPHEN}vous\b|(?<={HYPHEN})t{HYPHEN}\w+"
+        rf"|{LETTERS}(?:(?:{APOSTROPHE}|{HYPHEN}(?!{_HYPHENATED_PRONOUN})){LETTERS})*",
+        regex.IGNORECASE,
+    ),
+    closed_words={
+        "determiner": """le la,les,l'>le un une>un des du au aux ce cet,cette,ces>ce mon,ma,mes>mon
+            ton,ta,tes>ton son,sa,ses>son notre,nos>notre votre,vos>votre leur,leurs>leur chaque
+            quelque,quelques>quelque plusieurs aucun,aucune>aucun quel,quelle,quels,quelles>quel""",
+        "preverbal_pronoun": """je,j'>je tu il elle on nous vous ils elles me,m'>me te,t'>te
+            se,s'>se c'>ce qui y lui en? le? la? les? l'>le? leur? ça cela""",
+        "pronoun": """moi toi eux ceci rien quoi dont celui celle ceux celles quelqu'un t-il>il
+            t-elle>elle t-on>on tout,toute,tous,toutes>tout""",
+        "particle": "ne,n'>ne",
+        "preposition": """de,d'>de à en dans par pour sur sous avec sans chez vers depuis
+            jusque,jusqu'>jusque""",
+        "conjunction": """et ou mais donc ni car que,qu'>que si quand comme où
+            lorsque,lorsqu'>lorsque puisque,puisqu'>puisque quoique,quoiqu'>quoique""",
+        "adverb": """pas plus moins très trop bien aussi déjà encore toujours jamais souvent ici là
+            alors puis ensuite ainsi beaucoup peu assez aujourd'hui hier demain non oui même
+            maintenant pourquoi comment mieux""",
+        "noun": "pas?",
+        "number": "deux trois quatre cinq six sept huit dix onze douze vingt trente cent mille",
+        "interjection": "merci bonjour bonsoir salut voilà",
+        "finite": "est,es,suis>être a,as,ai>avoir",
+    },
+    extra_analyses={
+        "preposition": "entre contre avant après devant pendant",
+        "noun": "été?",
+        "participle": "été>être",
+    },
+    verb_roles={"avoir": "auxiliary", "être": "copula"}
+    | dict.fromkeys(["pouvoir", "devoir", "vouloir", "aller", "falloir"], "modal"),
+    transitions={
+        "noun": {"adjective": 3, "participle": 2},
+        "particle": {"finite": 6, "preverbal_pronoun": 6, "noun": 0.01, "determiner": 0.05},
+        "copula": {"participle": 8},
+        "adjective": {"noun": 1},
+        "determiner": {"adjective": 0.8},
+    },
+)
+_INFLECTION = Inflection(
+    verb_probes=SuffixRules(
+        {
+            "er": "er ait aient ez era",
+            "ir": "ir ira irent issait ait",
+            "oir": "ait ez",
+            "re": "re ra rait ront ait",
+            "faire": "faisait",
+            "être": "était",
+        }
+    ),
+    verb_relatives=SuffixRules(
+        {
+            "es?|ent|ai[st]|ée?s?|a|ant|i?ons": "er",
+            "è(.)es?": r"é\1er e\1er",
+            "è(..)es?": r"é\1er",
+            "ie?s?|it": "ir ire re",
+            "[uû]e?s?": "re ir oir evoir aître ire",
+            "ite?s?": "ire",
+            "erte?s?": "rir",
+            "inte?s?": "indre",
+            "mise?s?": "mettre",
+            "prise?s?": "prendre",
+            "morte?s?": "mourir",
+            "^née?s?": "naître",
+        }
+    ),
+    verb_tags={
+        "participle": ".*(?:é|(?<!a)i|[uû]|(?:[^a]|fa|tra)it|ert|int|mis|pris|mort)e?s?",
+        "finite": ".*(?:[^t]i[est]s?|[^éiut]es?)",
+        "gerund": ".*ant",
+    },
+    singulars=SuffixRules({"(?<!s)s|(?<=[ae]u)x": "", "aux": "al"}),
+    plurals=SuffixRules({"(?<![sxz])": "s"}),
+    adjective_bases=SuffixRules(
+        {
+            r"([lnts])\1e": r"\1",
+            "ère": "er",
+            "ète": "et",
+            "ve": "f",
+            "euse": "eux eur",
+            "trice": "teur",
+            "(?<=[éiudtlnsr])e": "",
+        }
+    ),
+    adjective_probes=SuffixRules(
+        {"(?<=[^e])": "ement", "(?<=[eéi])": "ment", "er": "èrement", "([ae])nt": r"\1mment"}
+    ),
+    adjective_pattern=".{3,}(?:al|el|if|eux|ique|ble|aire|ien|ais|ois|ain|ant)",
+    adverb_pattern=".{2,}(?:[ae]m|[aeu]le|lle|que|ive|use|ère|ble|aine|ai|olu|nte|cte|ile)ment",
+    participle_adjective_share=0.2,
+)
+
+
+def create_analyzer() -> Analyzer:
+    """Load the French analyzer."""
+    return Tagger(_SYNTAX, Morphology(Lexicon("fr"), _INFLECTION).find_candidates).analyze

@@ -1,0 +1,93 @@
+"""Spanish words."""
+
+from couplet.linguistics.analyzers.lexicon import Lexicon
+from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.tokens import Analyzer
+
+_SYNTAX = Syntax(
+    lang="es",
+    closed_words={
+        "determiner": """el la,las,los>el un una,unos,unas>un este esta,estos,estas>este ese
+            esa,esos,esas>ese aquel aquella,aquellos,aquellas>aquel mi,mis>mi tu,tus>tu su,sus>su
+            nuestro,nuestra,nuestros,nuestras>nuestro vuestro,vuestra,vuestros,vuestras>vuestro
+            cada al del otro,otra,otros,otras>otro algún,alguna,algunos,algunas>alguno cualquier
+            ningún,ninguna>ninguno mucha,muchos,muchas>mucho cuyo,cuya,cuyos,cuyas>cuyo""",
+        "preverbal_pronoun": """yo tú me te se le nos os les lo? la? las? los? quien""",
+        "pronoun": """él ella ellos ellas usted ustedes nosotros nosotras vosotros vosotras mí ti
+            esto eso aquello algo nada alguien nadie qué quién cuál que uno conmigo contigo
+            todo,toda,todos,todas>todo""",
+        "preposition": "a ante con contra de desde durante en hacia hasta para por según sin tras",
+        "conjunction": "y e o u ni pero sino que si porque aunque cuando mientras pues como donde",
+        "adverb": """no sí muy más menos tan ya también tampoco siempre nunca aquí allí ahí allá acá
+            ahora hoy ayer antes después luego entonces así bien casi todavía aún además apenas
+            mucho dónde cómo cuándo quizá quizás lejos dentro incluso""",
+        "number": """dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte
+            treinta cuarenta cincuenta cien mil""",
+        "interjection": "gracias hola adiós ay oh eh",
+        "adjective": "gran>grande buen>bueno primer>primero tercer>tercero",
+        "finite": "he,ha,has,han,hay>haber es>ser como>comer?",
+    },
+    extra_analyses={
+        "preposition": "entre sobre bajo",
+        "adverb": "fuera cerca mal solo",
+        "finite": "vino>venir ven>venir haz>hacer sal>salir pon>poner ten>tener sé>saber di>decir",
+    },
+    verb_roles={"haber": "auxiliary", "ser": "copula"}
+    | dict.fromkeys(["poder", "deber", "querer", "soler"], "modal"),
+    transitions={
+        "noun": {"adjective": 3},
+        "copula": {"participle": 20},
+        "adjective": {"noun": 0.8},
+        "determiner": {"adjective": 0.8},
+    },
+)
+_PRONOUNS = "(?:[mts]e|n?os)?(?:[mts]e|n?os|l[aeo]s?)"
+_PRESENT = "(?:o|[ae][sn]?)"
+_INFLECTION = Inflection(
+    verb_probes=SuffixRules({"ar": "ar aba ando aron", "([ei])r": r"\1r iendo yendo ieron ían"}),
+    verb_relatives=SuffixRules(
+        {
+            _PRESENT: "ar er ir",
+            f"(ue|ie)([^aeiou]+){_PRESENT}": r"\1\2an \1\2en",
+            "ad[oa]s?": "ar",
+            "id[oa]s?": "er ir",
+            "vist[oa]s?": "ver",
+            "puest[oa]s?": "poner",
+            "(h|f)ech[oa]s?": r"\1acer",
+            "dich[oa]s?": "decir",
+            "iert[oa]s?": "rir",
+            "uelt[oa]s?": "olver",
+            "uert[oa]s?": "orir",
+            "scrit[oa]s?": "scribir",
+        }
+    ),
+    verb_tags={
+        "participle": ".*(?:..ad|.[ií]d|vist|puest|[hf]ech|dich|[iu]ert|uelt|scrit)[oa]s?",
+        "infinitive": f".*[aei]r{_PRONOUNS}",
+        "gerund": ".*(?:a|ie|ye)ndo",
+    },
+    singulars=SuffixRules(
+        {"(?<=[aeiouáé])s": "", "(?<=[^aeo])es": "", "ces": "z", "ones": "ón", "eses": "és"}
+    ),
+    plurals=SuffixRules({"(?<=[aeo])": "s", "(?<=[lrnd])": "es"}),
+    adjective_bases=SuffixRules({"a": "o", "(?<=or|ol)a": "", "esa": "és", "ana": "án"}),
+    adjective_probes=SuffixRules({"o": "amente ísimo", "(?<=[elrz])": "mente"}),
+    adjective_pattern=".{3,}(?:os|ic|iv|ari|an)o|.{3,}(?:al|ble|nte)",
+    adverb_pattern=".{4,}mente",
+    participle_adjective_share=1.5,
+    enclitics=SuffixRules(
+        {
+            "[mts]e|n?os|l[aeo]s?": "",
+            **{
+                rf"{accented}(\w*?){_PRONOUNS}": rf"{plain}\1"
+                for accented, plain in zip("áéíóú", "aeiou", strict=True)
+            },
+        }
+    ),
+)
+
+
+def create_analyzer() -> Analyzer:
+    """Load the Spanish analyzer."""
+    return Tagger(_SYNTAX, Morphology(Lexicon("es"), _INFLECTION).find_candidates).analyze

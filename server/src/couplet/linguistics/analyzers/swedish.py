@@ -1,0 +1,89 @@
+"""Swedish words."""
+
+from functools import partial
+
+from couplet.linguistics.analyzers.candidates import Candidate
+from couplet.linguistics.analyzers.lexicon import Lexicon
+from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.tokens import Analyzer
+
+_SYNTAX = Syntax(
+    lang="sv",
+    closed_words={
+        "determiner": """en ett>en den det de denna,detta,dessa>denna min,mitt,mina>min varje
+            din,ditt,dina>din sin,sitt,sina>sin vår,vårt,våra>vår hans hennes deras dess
+            någon,några>någon ingen,inget,inga>ingen samma""",
+        "preverbal_pronoun": "jag du han hon vi ni man som det de den",
+        "pronoun": "mig dig sig honom henne oss er dem vad vem något allt alla detta ingenting",
+        "preposition": """i på av till för med om från vid under över efter mot mellan genom utan
+            hos inom ur åt enligt""",
+        "infinitive_marker": "att",
+        "conjunction": "och eller men att om när eftersom än som medan samt",
+        "adverb": """inte också bara nu då här där så ju nog redan alltid aldrig ofta mycket hur
+            varför kanske även sedan ännu ut in upp ner hem bort fram lite ganska igen dock endast
+            alltså både mer mera mest därför lika vidare""",
+        "number": "två tre fyra fem sex sju åtta nio tio elva tolv tjugo hundra tusen",
+        "interjection": "ja nej hej tack",
+        "adjective": "första andra>annan sista nästa bra",
+        "noun": "man? vår?",
+        "finite": "är>vara har,hade>ha",
+    },
+    extra_analyses={"adverb": "var? senare först"},
+    verb_roles={"ha": "auxiliary", "vara": "copula", "bli": "copula"}
+    | dict.fromkeys(["kunna", "skola", "vilja", "måste", "böra", "få", "behöva"], "modal"),
+    transitions={
+        "noun": {"adjective": 0.5},
+        "preposition": {"infinitive": 0.02, "adjective": 2},
+        "adjective": {"noun": 3, "finite": 0.4},
+        "copula": {"participle": 0.1, "gerund": 0.1},
+        "determiner": {"adjective": 4},
+    },
+)
+_INFLECTION = Inflection(
+    verb_probes=SuffixRules({"a": "ade ats de te it er", "(?<=[^a])": "dde tt"}),
+    verb_relatives=SuffixRules(
+        {"a(?:r|de|t)?s?|er|[dt]es?|ts?|s|ande": "a", "(?<=[^ae])r|dde|tt": ""}
+    ),
+    verb_tags={"participle": ".*ts?", "infinitive": ".*as", "finite": ".*(?<![td])(?<!ts)"},
+    singulars=SuffixRules(
+        {
+            "(?:e[nt]|[ae]r|[ae]rna|ena)s?": " e",
+            "(?<=[aeo])(?:[nt]|r|rna|na)s?|s": "",
+            "or(?:nas?|s)?": "a",
+        }
+    ),
+    plurals=SuffixRules({"e?": "en et ens erna arna", "a": "an or"}),
+    adjective_bases=SuffixRules({"at|ade": "ad", "[at]": "", "t": "d", "na|et": "en"}),
+    adjective_probes=SuffixRules({"": "aste ast"}),
+    adjective_pattern=".{2,}(?:ig|isk|ell|iv|bar|sam|lös|full|al|är)",
+    adverb_pattern=".{3,}(?:ligen|vis|lunda)",
+    participle_adjective_share=0.05,
+    has_compounds=True,
+)
+_PARTICIPLE_BASES = SuffixRules(
+    {"(?<=..)(?:ad|ade|at)": "ad", "(?<=..[ae]nde)": "", "(?<=[^ae][dt])a|(?<=[^ae]d)": "", "na": "en"}
+)
+
+
+def create_analyzer() -> Analyzer:
+    """Load the Swedish analyzer."""
+    morphology = Morphology(Lexicon("sv"), _INFLECTION)
+    return Tagger(_SYNTAX, partial(_find_candidates, morphology)).analyze
+
+
+def _find_candidates(
+    morphology: Morphology, spelling: str, is_capital_distinctive: bool
+) -> list[Candidate]:
+    """Add the adverb that a neuter adjective forms and the adjective that a participle forms."""
+    form = spelling.lower()
+    candidates = morphology.find_candidates(spelling, is_capital_distinctive)
+    likeliest = max(candidates, key=lambda candidate: candidate.weight)
+    if likeliest.tag == "adjective" and form.endswith("t") and likeliest.lemma != form:
+        return [likeliest, Candidate(form, "adverb", likeliest.weight * 2.5)]
+    verb = next((item for item in candidates if item.tag in {"finite", "participle"}), None)
+    if verb and verb.lemma != form:
+        share = 20 if form.endswith(("nde", "d", "a")) else 0.4
+        bases = _PARTICIPLE_BASES.apply(form)
+        return [*candidates, *(Candidate(base, "adjective", verb.weight * share) for base in bases)]
+    return candidates

@@ -1,0 +1,173 @@
+"""Selects one candidate per word from its neighbours, with the Viterbi algorithm."""
+
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass, field
+from functools import lru_cache
+from typing import Literal
+
+import regex
+
+from couplet.linguistics.analyzers.candidates import (
+    PARTS_OF_SPEECH,
+    VERB_TAGS,
+    Candidate,
+    Tag,
+    parse_word_table,
+)
+from couplet.linguistics.analyzers.words import WORD_PATTERN, Word, split_words
+from couplet.linguistics.normalization import convert_to_lowercase
+from couplet.linguistics.tokens import Token
+
+VerbRole = Literal["auxiliary", "copula", "modal"]
+Context = Tag | VerbRole | Literal["clause_start"]
+Transitions = Mapping[Context, Mapping[Tag, float]]
+CandidateFinder = Callable[[str, bool], Sequence[Candidate]]
+"""Takes a word's spelling and whether its capital is distinctive; returns at least one analysis."""
+
+_CANDIDATE_CACHE_SIZE = 8192
+_MAX_WORD_LENGTH = 64
+_NUMERAL = regex.compile(r"\d[\d.,:-]*(?:'\p{L}+|-?\p{L}{1,3})?")
+
+# How much more or less likely than usual a tag is after a context; a missing factor is 1.
+_DEFAULT_TRANSITIONS: Transitions = {
+    "clause_start": {"participle": 0.5},
+    "determiner": {
+        "noun": 4, "adjective": 2, "finite": 0.01, "infinitive": 0.05, "participle": 0.05,
+        "gerund": 0.1, "determiner": 0.2, "preposition": 0.05, "preverbal_pronoun": 0.05,
+        "conjunction": 0.1,
+    },
+    "number": {"noun": 3, "finite": 0.3},
+    "preposition": {
+        "noun": 2, "determiner": 3, "infinitive": 2, "finite": 0.01, "participle": 0.1,
+        "preposition": 0.2, "preverbal_pronoun": 0.3,
+    },
+    "preverbal_pronoun": {
+        "finite": 6, "noun": 0.03, "adjective": 0.05, "name": 0.1, "participle": 0.1,
+        "determiner": 0.2, "preposition": 0.2, "number": 0.1,
+    },
+    "infinitive_marker": {
+        "infinitive": 8, "finite": 0.05, "noun": 0.05, "adjective": 0.05, "determiner": 0.05,
+        "name": 0.05,
+    },
+    "noun": {"noun": 0.2, "finite": 1.5, "infinitive": 0.3, "preposition": 1.5},
+    "name": {"noun": 0.3, "finite": 2, "infinitive": 0.3},
+    "adjective": {"noun": 2, "determiner": 0.4, "infinitive": 0.3},
+    "finite": {"finite": 0.05, "determiner": 2, "preposition": 1.5},
+    "infinitive": {"finite": 0.1, "determiner": 2, "preposition": 1.5},
+    "participle": {"finite": 0.3, "preposition": 2, "noun": 0.5},
+    "gerund": {"finite": 0.2, "determiner": 2},
+    "auxiliary": {"participle": 30, "finite": 0.03, "determiner": 2},
+    "copula": {"participle": 4, "gerund": 4, "adjective": 3, "finite": 0.03, "determiner": 2},
+    "modal": {"infinitive": 10, "finite": 0.05, "noun": 0.3},
+}  # fmt: skip
+
+
+@dataclass(frozen=True)
+class Syntax:
+    """What the tagger knows about a language.
+
+    `closed_words` and `extra_analyses` are tables for `parse_word_table`. The first replaces the
+    candidates of its forms; the second adds to them. `transitions` overrides single factors.
+    """
+
+    lang: str
+    closed_words: Mapping[Tag, str] = field(default_factory=dict)
+    extra_analyses: Mapping[Tag, str] = field(default_factory=dict)
+    verb_roles: Mapping[str, VerbRole] = field(default_factory=dict)
+    transitions: Transitions = field(default_factory=dict)
+    word_pattern: regex.Pattern[str] = WORD_PATTERN
+
+
+@dataclass(frozen=True, slots=True)
+class _Path:
+    score: float
+    candidate: Candidate | None = None
+    previous: "_Path | None" = None
+
+
+class Tagger:
+    """Analyzes text with the candidates that `find_candidates` proposes for each word."""
+
+    def __init__(self, syntax: Syntax, find_candidates: CandidateFinder) -> None:
+        self._syntax = syntax
+        self._find_open_candidates = find_candidates
+        self._closed_words = parse_word_table(syntax.closed_words)
+        self._extra_analyses = parse_word_table(syntax.extra_analyses)
+        self._transitions = {
+            (context, tag): factor
+            for transitions in (_DEFAULT_TRANSITIONS, syntax.transitions)
+            for context, factors in transitions.items()
+            for tag, factor in factors.items()
+        }
+        self._get_candidates = lru_cache(_CANDIDATE_CACHE_SIZE)(self._find_candidates)
+
+    def analyze(self, text: str) -> list[Token]:
+        """Return the tokens of `text`."""
+        return [
+            create_token(word, candidate)
+            for clause in self.tag_clauses(text)
+            for word, candidate in clause
+        ]
+
+    def tag_clauses(self, text: str) -> list[list[tuple[Word, Candidate]]]:
+        """Return the words of `text` with their selected candidates, grouped by punctuation."""
+        clauses: list[list[Word]] = []
+        for word in split_words(text, self._syntax.word_pattern):
+            if word.is_clause_start:
+                clauses.append([])
+            clauses[-1].append(word)
+        return [list(zip(words, self._select_candidates(words), strict=True)) for words in clauses]
+
+    def _find_candidates(self, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
+        if _NUMERAL.fullmatch(spelling):
+            return [Candidate(spelling, "number")]
+        form = convert_to_lowercase(spelling, self._syntax.lang)
+        if len(form) > _MAX_WORD_LENGTH:
+            return [Candidate(form, "unknown")]
+        if form in self._closed_words:
+            return self._closed_words[form]
+        candidates = self._find_open_candidates(spelling, is_capital_distinctive)
+        total_weight = sum(candidate.weight for candidate in candidates)
+        return [
+            *(Candidate(item.lemma, item.tag, item.weight / total_weight) for item in candidates),
+            *self._extra_analyses.get(form, []),
+        ]
+
+    def _select_candidates(self, words: list[Word]) -> list[Candidate]:
+        paths: dict[Context, _Path] = {"clause_start": _Path(1.0)}
+        for word in words:
+            candidates = self._get_candidates(word.spelling, word.is_capital_distinctive)
+            paths = self._extend_paths(paths, candidates)
+        path = max(paths.values(), key=lambda item: item.score)
+        selected = []
+        while path.candidate and path.previous:
+            selected.append(path.candidate)
+            path = path.previous
+        return selected[::-1]
+
+    def _extend_paths(
+        self, paths: dict[Context, _Path], candidates: list[Candidate]
+    ) -> dict[Context, _Path]:
+        # Dividing by the best score keeps the product of a long clause from underflowing.
+        best_score = max(path.score for path in paths.values())
+        extended: dict[Context, _Path] = {}
+        for candidate in candidates:
+            for context, path in paths.items():
+                factor = self._transitions.get((context, candidate.tag), 1)
+                score = path.score / best_score * factor * candidate.weight
+                next_context = self._get_next_context(context, candidate)
+                if next_context not in extended or score > extended[next_context].score:
+                    extended[next_context] = _Path(score, candidate, path)
+        return extended
+
+    def _get_next_context(self, context: Context, candidate: Candidate) -> Context:
+        if candidate.tag == "adverb":
+            return context
+        if candidate.tag in VERB_TAGS:
+            return self._syntax.verb_roles.get(candidate.lemma, candidate.tag)
+        return candidate.tag
+
+
+def create_token(word: Word, candidate: Candidate) -> Token:
+    """Return the token of `word` under the analysis `candidate`."""
+    return Token(word.text, candidate.lemma, word.start, word.end, PARTS_OF_SPEECH[candidate.tag])

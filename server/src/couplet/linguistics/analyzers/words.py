@@ -1,0 +1,63 @@
+"""Splits text into words in the languages that put spaces between them."""
+
+from dataclasses import dataclass
+
+import regex
+
+from couplet.linguistics.normalization import normalize_spelling
+
+# Variation selectors and enclosing marks belong to emoji, so they do not continue a word.
+LETTERS = r"[\p{L}\p{Nd}](?:[\p{L}\p{Nd}\p{Mc}\u00ad\u200c]|(?![\ufe00-\ufe0f])\p{Mn})*"
+APOSTROPHE = "['\u2019]"
+HYPHEN = "[-\u2010\u2011]"
+NUMBER = r"\d+(?:[.,:]\d+)+"
+WORD_PATTERN = regex.compile(rf"{NUMBER}|{LETTERS}(?:(?:{APOSTROPHE}|{HYPHEN}){LETTERS})*")
+
+_SENTENCE_BOUNDARY = regex.compile(r"[.!?…:¿¡\"“„«(\[♪>\u2013\u2014-]")
+_CLAUSE_BOUNDARY = regex.compile(r"[,;.!?…:¿¡()\[\]\u2013\u2014\u060c\u061f]")
+_MIN_TITLE_WORD_COUNT = 4
+_MIN_TITLE_CAPITAL_SHARE = 0.75
+
+
+@dataclass(frozen=True, slots=True)
+class Word:
+    """A word before analysis.
+
+    `is_capital_distinctive` is true when neither the start of a sentence nor a text in title case
+    explains the word's capital letter.
+    """
+
+    text: str
+    spelling: str
+    start: int
+    end: int
+    is_clause_start: bool
+    is_capital_distinctive: bool
+
+
+def split_words(text: str, word_pattern: regex.Pattern[str]) -> list[Word]:
+    """Return a word for each match of `word_pattern` in `text`."""
+    matches = list(word_pattern.finditer(text))
+    is_title = _is_title_case([match.group() for match in matches])
+    words: list[Word] = []
+    for match in matches:
+        separator = text[words[-1].end : match.start()] if words else "."
+        is_capitalized = match.group()[0].isupper() and not is_title
+        words.append(
+            Word(
+                text=match.group(),
+                spelling=normalize_spelling(match.group()) or match.group(),
+                start=match.start(),
+                end=match.end(),
+                is_clause_start=separator != " " and bool(_CLAUSE_BOUNDARY.search(separator)),
+                is_capital_distinctive=is_capitalized and not _SENTENCE_BOUNDARY.search(separator),
+            )
+        )
+    return words
+
+
+def _is_title_case(texts: list[str]) -> bool:
+    if all(text.isupper() for text in texts):
+        return True
+    capital_count = sum(text[0].isupper() for text in texts)
+    return capital_count >= max(_MIN_TITLE_WORD_COUNT, _MIN_TITLE_CAPITAL_SHARE * len(texts))
