@@ -9,6 +9,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "level_list_entries",
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("lemma_key", sa.Text(), nullable=False),
+        sa.Column("level", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("lang", "lemma_key", name=op.f("pk_level_list_entries")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
