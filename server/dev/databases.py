@@ -1,4 +1,4 @@
-"""Creates and drops PostgreSQL databases for development, tests and benchmarks."""
+"""Creates and removes the PostgreSQL databases and Redis keys of development, tests and benchmarks."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -8,6 +8,7 @@ from sqlalchemy import Connection, make_url, text
 
 from couplet.database import create_database_engine
 from couplet.migrations import migrate_database
+from couplet.runtime import Runtime
 from couplet.settings import Settings
 
 
@@ -43,3 +44,8 @@ def create_temporary_database(revision: str = "head") -> Iterator[str]:
     finally:
         with connect_to_server(database_url) as connection:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+def delete_redis_keys(runtime: Runtime) -> None:
+    for key in runtime.redis.scan_iter(f"{runtime.settings.redis_key_prefix}:*", count=1000):
+        runtime.redis.delete(key)

@@ -10,7 +10,7 @@ from couplet.providers.registry import Providers
 from couplet.runtime import create_runtime
 from couplet.settings import Settings
 from dev.accounts import create_learner
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, delete_redis_keys
 from dev.mailer import LogMailer
 from dev.receipt_verifier import FakeReceiptVerifier
 from tests.fakes import ManualClock, ManualTaskQueue, UnexpectedProvider
@@ -58,8 +58,7 @@ def runtime(settings, clock):
         tables = reversed(Base.metadata.sorted_tables)
         connection.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
     runtime.engine.dispose()
-    for key in runtime.redis.scan_iter(f"{settings.redis_key_prefix}:*", count=1000):
-        runtime.redis.delete(key)
+    delete_redis_keys(runtime)
 
 
 @pytest.fixture

@@ -33,9 +33,8 @@ def create_app(runtime: Runtime) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         max_body_size=MAX_BODY_BYTES,
-        # The interactive documentation pages load their scripts from another host.
-        docs_url=None,
-        redoc_url=None,
+        # The interactive documentation page loads its scripts from another host.
+        docs=None,
     )
     app.state.runtime = runtime
     app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=5)

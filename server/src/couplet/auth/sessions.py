@@ -24,6 +24,10 @@ class TokenClaims:
     session_id: UUID
 
 
+def load_signing_key(runtime: Runtime) -> jwt.Key:
+    return jwt.Key.load(runtime.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def start_session(runtime: Runtime, session: Session, user_id: UUID) -> str:
     return issue_token(runtime, session, TokenClaims(user_id, uuid4()))
 
@@ -34,14 +38,14 @@ def issue_token(runtime: Runtime, session: Session, claims: TokenClaims) -> str:
     lock_user(session, claims.user_id)
     session.merge(UserSession(id=claims.session_id, user_id=claims.user_id, expires_at=expires_at))
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
-    return jwt.encode(payload, runtime.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(payload, load_signing_key(runtime), JWT_ALGORITHM)
 
 
 def decode_token(runtime: Runtime, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            runtime.settings.secret_key.get_secret_value(),
+            load_signing_key(runtime),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )

@@ -1,0 +1,67 @@
+"""Starts and stops the dev API and workers as child processes."""
+
+import os
+import signal
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager, suppress
+from pathlib import Path
+
+import httpx
+
+from couplet.task_queue import Queue
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+START_TIMEOUT_SECONDS = 120
+STOP_TIMEOUT_SECONDS = 5
+
+Process = subprocess.Popen[bytes]
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return int(server.getsockname()[1])
+
+
+def kill_process_group(process: Process) -> None:
+    with suppress(ProcessLookupError):
+        os.killpg(process.pid, signal.SIGKILL)
+    process.wait()
+
+
+@contextmanager
+def run_process(command: list[str], environment: Mapping[str, str]) -> Iterator[Process]:
+    """Run `command` in its own process group, which ends with the context."""
+    process = subprocess.Popen(
+        command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, start_new_session=True
+    )
+    try:
+        yield process
+    finally:
+        process.terminate()
+        with suppress(subprocess.TimeoutExpired):
+            process.wait(STOP_TIMEOUT_SECONDS)
+        kill_process_group(process)
+
+
+def build_api_command(port: int, host: str = "127.0.0.1") -> list[str]:
+    options = ["--host", host, "--port", str(port), "--log-level", "warning"]
+    return [sys.executable, "-m", "uvicorn", "--factory", "dev.main:create_dev_app", *options]
+
+
+def build_worker_command(queue: Queue) -> list[str]:
+    options = ["--beat"] if queue is Queue.INTERACTIVE else []
+    return [sys.executable, "-m", "dev", "worker", queue.value, *options]
+
+
+def wait_until_healthy(port: int) -> None:
+    deadline = time.monotonic() + START_TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        with suppress(httpx.TransportError):
+            if httpx.get(f"http://127.0.0.1:{port}/health").is_success:
+                return
+        time.sleep(0.1)
+    raise TimeoutError(f"The API on port {port} was not healthy within {START_TIMEOUT_SECONDS} s")
