@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import { DAY_MS, MINUTE_MS } from '@/src/utils/clock';
 import type { Language } from '@/src/utils/languages';
 
-const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** A unit applies while the rounded count is below its `limit`; longer durations use years. */
 const DURATION_UNITS = [

@@ -3,9 +3,11 @@ import { create } from 'zustand';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './settingsSchema';
 import { getUserStorageKey, readStoredValue, writeStoredValue } from './userStorage';
 
-const SIGNED_OUT_STORAGE_KEY = 'settings';
+let ownerId: string | null = null;
 
-let storageKey = SIGNED_OUT_STORAGE_KEY;
+function getStorageKey(userId: string | null): string {
+  return userId === null ? 'settings' : getUserStorageKey(userId, 'settings');
+}
 
 /** Reads settings. Change them with `updateSettings`, which also stores them. */
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
@@ -13,7 +15,7 @@ export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 /** Applies `changes` at once; the returned promise resolves when they are stored. */
 export function updateSettings(changes: Partial<Settings>): Promise<void> {
   useSettings.setState(changes);
-  return writeStoredValue(storageKey, useSettings.getState());
+  return writeStoredValue(getStorageKey(ownerId), useSettings.getState());
 }
 
 /**
@@ -24,8 +26,12 @@ export async function loadSettings(
   userId: string | null,
   initialValues: Partial<Settings>,
 ): Promise<void> {
-  const key = userId === null ? SIGNED_OUT_STORAGE_KEY : getUserStorageKey(userId, 'settings');
-  const storedSettings = await readStoredValue(key, settingsSchema);
-  storageKey = key;
+  const storedSettings = await readStoredValue(getStorageKey(userId), settingsSchema);
+  ownerId = userId;
   await updateSettings(storedSettings ?? { ...DEFAULT_SETTINGS, ...initialValues });
+}
+
+/** Returns whether the store holds the settings of `userId`. */
+export function isSettingsOwner(userId: string): boolean {
+  return ownerId === userId;
 }

@@ -36,7 +36,10 @@ const INTER: Typeface = {
 
 /** Languages that Inter does not cover. `null` selects the system font. */
 const TYPEFACES: Record<string, Typeface | null> = {
-  ar: { name: 'NotoSansArabic', files: { 400: NotoSansArabic_400Regular, 700: NotoSansArabic_700Bold } },
+  ar: {
+    name: 'NotoSansArabic',
+    files: { 400: NotoSansArabic_400Regular, 700: NotoSansArabic_700Bold },
+  },
   ja: { name: 'NotoSansJP', files: { 400: NotoSansJP_400Regular, 700: NotoSansJP_700Bold } },
   th: { name: 'NotoSansThai', files: { 400: NotoSansThai_400Regular, 700: NotoSansThai_700Bold } },
   und: { name: 'NotoSans', files: { 400: NotoSans_400Regular } },
@@ -66,7 +69,9 @@ async function loadTypeface({ name, files }: Typeface): Promise<void> {
 /** Loads the typefaces of `languages`. Text whose typeface fails to load uses the system font. */
 export async function loadFonts(languages: readonly string[]): Promise<void> {
   const typefaces = new Set([INTER, ...languages.map(getTypeface)]);
-  await Promise.allSettled([...typefaces].filter((typeface) => typeface !== null).map(loadTypeface));
+  await Promise.allSettled(
+    [...typefaces].filter((typeface) => typeface !== null).map(loadTypeface),
+  );
 }
 
 export function getFontStyle(

@@ -1,6 +1,13 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 32 } as const;
 
-export const radii = { badge: 7, thumbnail: 10, control: 12, card: 16, sheet: 26, pill: 999 } as const;
+export const radii = {
+  badge: 7,
+  thumbnail: 10,
+  control: 12,
+  card: 16,
+  sheet: 26,
+  pill: 999,
+} as const;
 
 export const sizes = { touchTarget: 44, button: 54, icon: 22, maxContentWidth: 640 } as const;
 

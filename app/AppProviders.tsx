@@ -1,0 +1,50 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DirectionView, ToastHost } from '@/src/components/ui';
+import { i18n } from '@/src/i18n/i18n';
+import { ServicesContext, type Services } from '@/src/services/services';
+import { useSettings } from '@/src/storage/settingsStore';
+import { ThemeProvider } from '@/src/theme';
+import { getTextDirection } from '@/src/utils/languages';
+
+type Props = { services: Services; children: ReactNode };
+
+/** The providers that do not depend on who is signed in. */
+export function AppProviders({ services, children }: Props) {
+  const direction = useSettings((settings) => getTextDirection(settings.interfaceLang));
+
+  useEffect(() => onlineManager.setEventListener(services.watchConnectivity), [services]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <ThemeProvider>
+          <GestureHandlerRootView style={styles.fill}>
+            <SafeAreaProvider>
+              <DirectionView direction={direction} style={styles.fill}>
+                {children}
+              </DirectionView>
+              <ToastHost />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ThemeProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

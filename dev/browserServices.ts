@@ -1,0 +1,21 @@
+import type { Services } from '@/src/services/services';
+
+const TOKEN_KEY = 'sessionToken';
+
+/** Replaces the services that exist only on a phone. */
+export const browserServices: Partial<Services> = {
+  tokenStorage: {
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+
+  watchConnectivity(listener) {
+    const subscription = new AbortController();
+    const report = () => listener(navigator.onLine);
+    window.addEventListener('online', report, { signal: subscription.signal });
+    window.addEventListener('offline', report, { signal: subscription.signal });
+    report();
+    return () => subscription.abort();
+  },
+};

@@ -1,0 +1,33 @@
+import type { Services } from '@/src/services/services';
+import type { TokenStorage } from '@/src/services/session/tokenStorage';
+
+import { FakeBilling } from '../FakeBilling';
+import { createInMemoryApi } from '../inMemoryApi';
+import { createSqlJsStorage } from './sqlJsStorage';
+import { createTestClock } from './testClock';
+
+function createMemoryTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async (token) => void (storedToken = token),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
+/** Returns the services of one simulated device, with `api` as the controls of its server. */
+export function createTestServices(clock = createTestClock()) {
+  const api = createInMemoryApi(clock);
+  const services = {
+    apiBaseUrl: 'https://api.test',
+    fetch: api.fetch,
+    watchConnectivity: api.watchConnectivity,
+    clock,
+    tokenStorage: createMemoryTokenStorage(),
+    learnerStorage: createSqlJsStorage(),
+    billing: new FakeBilling(clock),
+  } satisfies Services;
+  return { ...services, api };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

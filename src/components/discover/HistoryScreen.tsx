@@ -1,0 +1,5 @@
+import { Screen } from '@/src/components/ui';
+
+export function HistoryScreen() {
+  return <Screen>{null}</Screen>;
+}

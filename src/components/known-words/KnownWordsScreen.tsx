@@ -1,0 +1,5 @@
+import { Screen } from '@/src/components/ui';
+
+export function KnownWordsScreen() {
+  return <Screen>{null}</Screen>;
+}

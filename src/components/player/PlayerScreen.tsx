@@ -1,0 +1,5 @@
+import { Screen } from '@/src/components/ui';
+
+export function PlayerScreen() {
+  return <Screen>{null}</Screen>;
+}

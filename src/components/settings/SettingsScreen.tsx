@@ -1,0 +1,5 @@
+import { Screen } from '@/src/components/ui';
+
+export function SettingsScreen() {
+  return <Screen>{null}</Screen>;
+}

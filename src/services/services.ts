@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+
+import type { LearnerStorage } from '@/src/storage/sqlDriver';
+import type { Clock } from '@/src/utils/clock';
+
+import type { Billing } from './billing/billing';
+import type { TokenStorage } from './session/tokenStorage';
+
+/** Everything outside the app that an entry point or a test can replace. */
+export type Services = {
+  /** Without a trailing slash. */
+  apiBaseUrl: string;
+  fetch: (request: Request, init?: RequestInit) => Promise<Response>;
+  /** Reports each change of connectivity, and returns the function that unsubscribes. */
+  watchConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  clock: Clock;
+  tokenStorage: TokenStorage;
+  learnerStorage: LearnerStorage;
+  billing: Billing;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === null) throw new Error('useServices requires a ServicesContext ancestor.');
+  return services;
+}
