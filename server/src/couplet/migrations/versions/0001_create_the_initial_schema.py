@@ -48,6 +48,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "kind", "subject", name=op.f("pk_charges")),
     )
     op.create_table(
+        "clamped_operations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("timestamp", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_clamped_operations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_clamped_operations")),
+    )
+    op.create_table(
+        "known_words",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("lemma", sa.Text(), nullable=False),
+        sa.Column("is_known", sa.Boolean(), nullable=False),
+        sa.Column("edited_at", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_known_words_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "language", "lemma", name=op.f("pk_known_words")),
+    )
+    op.create_index(
+        op.f("ix_known_words_user_id_version"), "known_words", ["user_id", "version"], unique=False
+    )
+    op.create_table(
         "purchases",
         sa.Column("transaction_id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -72,6 +98,78 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_quota_counters")),
     )
     op.create_table(
+        "review_activities",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("card_state", sa.Text(), nullable=False),
+        sa.Column("is_recalled", sa.Boolean(), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_activities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_review_activities")),
+    )
+    op.create_index(
+        op.f("ix_review_activities_user_id_version"),
+        "review_activities",
+        ["user_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("edited_at", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_settings")),
+    )
+    op.create_index(op.f("ix_settings_user_id_version"), "settings", ["user_id", "version"], unique=False)
+    op.create_table(
+        "sync_states",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("latest_timestamp", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sync_states_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sync_states")),
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tombstones_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", "kind", name=op.f("pk_tombstones")),
+    )
+    op.create_index(op.f("ix_tombstones_user_id_version"), "tombstones", ["user_id", "version"], unique=False)
+    op.create_table(
+        "translated_words",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("lemma", sa.Text(), nullable=False),
+        sa.Column("last_at", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_translated_words_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "language", "lemma", name=op.f("pk_translated_words")),
+    )
+    op.create_index(
+        op.f("ix_translated_words_user_id_version"), "translated_words", ["user_id", "version"], unique=False
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -82,3 +180,127 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "watch_sessions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("video_id", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("seconds_watched", sa.Integer(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_watch_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_watch_sessions")),
+    )
+    op.create_index(
+        op.f("ix_watch_sessions_user_id_version"), "watch_sessions", ["user_id", "version"], unique=False
+    )
+    op.create_table(
+        "words",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("lemma", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("note_edited_at", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.BigInteger(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("stability", sa.Double(), nullable=False),
+        sa.Column("difficulty", sa.Double(), nullable=False),
+        sa.Column("due_at", sa.BigInteger(), nullable=False),
+        sa.Column("last_reviewed_at", sa.BigInteger(), nullable=True),
+        sa.Column("last_reviewed_on", sa.Date(), nullable=True),
+        sa.Column("scheduled_days", sa.Double(), nullable=False),
+        sa.Column("reps", sa.Integer(), nullable=False),
+        sa.Column("lapses", sa.Integer(), nullable=False),
+        sa.Column("log_checksum", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_words_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_words")),
+    )
+    op.create_index(op.f("ix_words_user_id_version"), "words", ["user_id", "version"], unique=False)
+    op.create_table(
+        "review_logs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("word_id", sa.Uuid(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("reviewed_at", sa.BigInteger(), nullable=False),
+        sa.Column("reviewed_on", sa.Date(), nullable=False),
+        sa.Column("elapsed_days", sa.Double(), nullable=False),
+        sa.Column("scheduled_days", sa.Double(), nullable=False),
+        sa.Column("due_at", sa.BigInteger(), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("recorded_at", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "word_id"],
+            ["words.user_id", "words.id"],
+            name=op.f("fk_review_logs_user_id_word_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_review_logs")),
+    )
+    op.create_index(
+        op.f("ix_review_logs_user_id_version"), "review_logs", ["user_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_review_logs_user_id_word_id"), "review_logs", ["user_id", "word_id"], unique=False
+    )
+    op.create_table(
+        "word_contexts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("word_id", sa.Uuid(), nullable=False),
+        sa.Column("saved_at", sa.BigInteger(), nullable=False),
+        sa.Column("surface", sa.Text(), nullable=False),
+        sa.Column("sentence", sa.Text(), nullable=False),
+        sa.Column("surface_start", sa.Integer(), nullable=False),
+        sa.Column("surface_end", sa.Integer(), nullable=False),
+        sa.Column("sentence_edited_at", sa.BigInteger(), nullable=False),
+        sa.Column("meaning", sa.Text(), nullable=False),
+        sa.Column("meaning_source", sa.Text(), nullable=False),
+        sa.Column("meaning_edited_at", sa.BigInteger(), nullable=False),
+        sa.Column("sentence_translation", sa.Text(), nullable=True),
+        sa.Column("phonetic", sa.Text(), nullable=True),
+        sa.Column("audio_url", sa.Text(), nullable=True),
+        sa.Column("video_id", sa.Text(), nullable=False),
+        sa.Column("video_title", sa.Text(), nullable=False),
+        sa.Column("track_id", sa.Text(), nullable=False),
+        sa.Column("cue_index", sa.Integer(), nullable=False),
+        sa.Column("first_token_index", sa.Integer(), nullable=False),
+        sa.Column("last_token_index", sa.Integer(), nullable=False),
+        sa.Column("timestamp_ms", sa.Integer(), nullable=False),
+        sa.Column("end_timestamp_ms", sa.Integer(), nullable=False),
+        sa.Column("thumbnail_url", sa.Text(), nullable=True),
+        sa.Column("frame_url", sa.Text(), nullable=True),
+        sa.Column("needs_frame", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "word_id"],
+            ["words.user_id", "words.id"],
+            name=op.f("fk_word_contexts_user_id_word_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_word_contexts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_word_contexts")),
+    )
+    op.create_index(
+        op.f("ix_word_contexts_user_id_saved_at"),
+        "word_contexts",
+        ["user_id", "saved_at"],
+        unique=False,
+        postgresql_where=sa.text("needs_frame"),
+    )
+    op.create_index(
+        op.f("ix_word_contexts_user_id_version"), "word_contexts", ["user_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_word_contexts_user_id_word_id"), "word_contexts", ["user_id", "word_id"], unique=False
+    )
