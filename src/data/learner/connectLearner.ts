@@ -1,0 +1,52 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+
+import { useSession } from '@/src/services/session/sessionStore';
+import { startSettingsSync } from '@/src/services/sync/settingsSync';
+import { createSyncEngine } from '@/src/services/sync/syncEngine';
+import { createSyncTransport } from '@/src/services/sync/syncTransport';
+import { type LearnerStore, StoreClosedError } from '@/src/storage/learnerStore';
+
+import type { ApiClient } from '../apiClient';
+import { ApiError } from '../apiError';
+import type { Learner } from './learnerContext';
+import { refreshLemmaSets } from './lemmas';
+import { invalidateTopics } from './queries';
+
+/** A failed request is retried, and the store closes at sign-out. Anything else is a defect. */
+export function reportLearnerError(error: unknown): void {
+  if (!(error instanceof ApiError || error instanceof StoreClosedError)) console.error(error);
+}
+
+type Options = { userId: string; store: LearnerStore; api: ApiClient; queryClient: QueryClient };
+
+/** Connects an open store to the query cache, the settings store and the server. */
+export function connectLearner({ userId, store, api, queryClient }: Options) {
+  const syncEngine = createSyncEngine({
+    store,
+    transport: createSyncTransport(api),
+    isUnauthorizedError: (error) => error instanceof ApiError && error.status === 401,
+    onError: reportLearnerError,
+  });
+  const learner: Learner = { userId, store, syncEngine };
+
+  function syncIf(condition: boolean): void {
+    if (condition) void syncEngine.syncNow();
+  }
+
+  const cleanups = [
+    syncEngine.stop,
+    store.subscribe(({ topics, lemmas }) => {
+      void invalidateTopics(queryClient, userId, topics);
+      refreshLemmaSets(queryClient, learner, lemmas).catch(reportLearnerError);
+    }),
+    startSettingsSync(store, userId, reportLearnerError),
+    onlineManager.subscribe(syncIf),
+    focusManager.subscribe(syncIf),
+    useSession.subscribe((session, previousSession) =>
+      syncIf(previousSession.status === 'expired' && session.user?.id === userId),
+    ),
+  ];
+  void syncEngine.syncNow();
+
+  return { learner, disconnect: () => cleanups.forEach((cleanup) => cleanup()) };
+}

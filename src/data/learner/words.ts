@@ -1,0 +1,65 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import type { LemmaKey, TokenReference } from '@/src/storage/records';
+import {
+  findWordDetail,
+  getWordCounts,
+  getWordPage,
+  type StateFilter,
+  type WordPageCursor,
+  type WordSearch,
+} from '@/src/storage/wordQueries';
+import {
+  addContextDetails,
+  deleteWord,
+  editMeaning,
+  editNote,
+  editSentence,
+  getSavedContext,
+  removeContext,
+  saveContext,
+} from '@/src/storage/words';
+
+import { useLearner } from './learnerContext';
+import { getLocalQueryOptions, useLearnerMutation, useLearnerQuery } from './queries';
+
+/** `data` is the flat list of the pages loaded so far, newest word first. */
+export function useWordList(query: WordSearch & { state?: StateFilter }) {
+  const { userId, store } = useLearner();
+  return useInfiniteQuery({
+    ...getLocalQueryOptions(userId, ['wordList', query], ['words']),
+    queryFn: ({ pageParam }) => getWordPage(store, query, pageParam),
+    initialPageParam: null as WordPageCursor | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ words }) => words),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useWordCounts(query: WordSearch) {
+  const { userId, store } = useLearner();
+  return useQuery({
+    ...getLocalQueryOptions(userId, ['wordCounts', query], ['words']),
+    queryFn: () => getWordCounts(store, query),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** `data` is null once the word has been deleted. */
+export function useWordDetail(wordId: string) {
+  return useLearnerQuery(['wordDetail', wordId], ['words'], (store) =>
+    store.read((reader) => findWordDetail(reader, wordId)),
+  );
+}
+
+export function useSavedContext(key: LemmaKey & TokenReference) {
+  return useLearnerQuery(['savedContext', key], ['words'], (store) => getSavedContext(store, key));
+}
+
+export const useSaveContext = () => useLearnerMutation(saveContext);
+export const useRemoveContext = () => useLearnerMutation(removeContext);
+export const useEditMeaning = () => useLearnerMutation(editMeaning);
+export const useEditSentence = () => useLearnerMutation(editSentence);
+export const useAddContextDetails = () => useLearnerMutation(addContextDetails);
+export const useEditNote = () => useLearnerMutation(editNote);
+export const useDeleteWord = () => useLearnerMutation(deleteWord);
