@@ -1,0 +1,15 @@
+export type SharedDownload = {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mimeType: string;
+};
+
+/** Downloads into the app's cache directory, which the system may empty at any time. */
+export type DeviceFiles = {
+  /** Returns the URI of a local copy of the immutable file at `url`, downloading it only once. */
+  cacheFile(url: string): Promise<string>;
+  /** Downloads a file and offers it through the system's share sheet. */
+  shareDownload(download: SharedDownload): Promise<void>;
+  deleteDownloads(): Promise<void>;
+};
