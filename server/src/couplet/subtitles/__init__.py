@@ -1,0 +1,1 @@
+"""Caption files, the ingestion pipeline and the tracks that the player shows."""

@@ -1,0 +1,1 @@
+"""Videos, links to them, Discover and reports of unavailable videos."""
