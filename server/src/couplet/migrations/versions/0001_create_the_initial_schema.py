@@ -2,12 +2,22 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "caption_fetches",
+        sa.Column("video_id", sa.Text(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("video_id", "lang", name=op.f("pk_caption_fetches")),
+    )
     op.create_table(
         "level_list_entries",
         sa.Column("lang", sa.Text(), nullable=False),
@@ -36,6 +46,41 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "videos",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("thumbnail_url", sa.Text(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=True),
+        sa.Column("has_multiple_audio_languages", sa.Boolean(), nullable=False),
+        sa.Column("caption_langs", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("are_captions_withheld", sa.Boolean(), nullable=False),
+        sa.Column("has_captions", sa.Boolean(), nullable=False),
+        sa.Column("is_in_catalog", sa.Boolean(), nullable=False),
+        sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("computed_difficulty", sa.Double(), nullable=True),
+        sa.Column("difficulty_override", sa.Double(), nullable=True),
+        sa.Column("shelf_override", sa.Text(), nullable=True),
+        sa.Column("difficulty", sa.Double(), nullable=True),
+        sa.Column("shelf", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("unavailable_reason", sa.Text(), nullable=True),
+        sa.Column("flagged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_videos")),
+    )
+    op.create_index(op.f("ix_videos_flagged_at"), "videos", ["flagged_at"], unique=False)
+    op.create_index(
+        "ix_videos_shelf_order",
+        "videos",
+        ["lang", "shelf", "difficulty", "id"],
+        unique=False,
+        postgresql_include=["search_text", "topics"],
+        postgresql_where=sa.text("is_in_catalog AND unavailable_reason IS NULL"),
     )
     op.create_table(
         "charges",
@@ -132,6 +177,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_settings_user_id_version"), "settings", ["user_id", "version"], unique=False)
     op.create_table(
+        "subtitle_tracks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("video_id", sa.Text(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("origin", sa.Text(), nullable=False),
+        sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("source_track_id", sa.Uuid(), nullable=True),
+        sa.Column("requester_id", sa.Uuid(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resume_position_ms", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_subtitle_tracks_requester_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_track_id"],
+            ["subtitle_tracks.id"],
+            name=op.f("fk_subtitle_tracks_source_track_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["videos.id"], name=op.f("fk_subtitle_tracks_video_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subtitle_tracks")),
+        sa.UniqueConstraint(
+            "video_id",
+            "lang",
+            "origin",
+            "source_track_id",
+            name=op.f("uq_subtitle_tracks_video_id_lang_origin_source_track_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        op.f("ix_subtitle_tracks_lease_expires_at"), "subtitle_tracks", ["lease_expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_subtitle_tracks_requester_id"), "subtitle_tracks", ["requester_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_subtitle_tracks_source_track_id"), "subtitle_tracks", ["source_track_id"], unique=False
+    )
+    op.create_table(
         "sync_states",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -181,6 +273,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "video_reports",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("video_id", sa.Text(), nullable=False),
+        sa.Column("player_error_code", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_video_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["videos.id"], name=op.f("fk_video_reports_video_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "video_id", name=op.f("pk_video_reports")),
+    )
+    op.create_index(op.f("ix_video_reports_video_id"), "video_reports", ["video_id"], unique=False)
+    op.create_table(
+        "video_vocabularies",
+        sa.Column("video_id", sa.Text(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("lemma_counts", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["videos.id"], name=op.f("fk_video_vocabularies_video_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("video_id", "lang", name=op.f("pk_video_vocabularies")),
+    )
+    op.create_table(
         "watch_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -220,6 +337,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_words")),
     )
     op.create_index(op.f("ix_words_user_id_version"), "words", ["user_id", "version"], unique=False)
+    op.create_table(
+        "cues",
+        sa.Column("track_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("sentence_index", sa.Integer(), nullable=False),
+        sa.Column("start_ms", sa.Integer(), nullable=False),
+        sa.Column("end_ms", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("tokens", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["track_id"], ["subtitle_tracks.id"], name=op.f("fk_cues_track_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("track_id", "index", name=op.f("pk_cues")),
+    )
     op.create_table(
         "review_logs",
         sa.Column("user_id", sa.Uuid(), nullable=False),
