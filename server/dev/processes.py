@@ -6,7 +6,7 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager, suppress
 from pathlib import Path
 
@@ -15,7 +15,7 @@ import httpx
 from couplet.task_queue import Queue
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-START_TIMEOUT_SECONDS = 120
+WAIT_TIMEOUT_SECONDS = 120
 STOP_TIMEOUT_SECONDS = 5
 
 Process = subprocess.Popen[bytes]
@@ -33,10 +33,12 @@ def kill_process_group(process: Process) -> None:
 
 
 @contextmanager
-def run_process(command: list[str], environment: Mapping[str, str]) -> Iterator[Process]:
+def run_process(
+    command: list[str], environment: Mapping[str, str], directory: Path = SERVER_DIRECTORY
+) -> Iterator[Process]:
     """Run `command` in its own process group, which ends with the context."""
     process = subprocess.Popen(
-        command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, start_new_session=True
+        command, cwd=directory, env={**os.environ, **environment}, start_new_session=True
     )
     try:
         yield process
@@ -57,11 +59,20 @@ def build_worker_command(queue: Queue) -> list[str]:
     return [sys.executable, "-m", "dev", "worker", queue.value, *options]
 
 
-def wait_until_healthy(port: int) -> None:
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        with suppress(httpx.TransportError):
-            if httpx.get(f"http://127.0.0.1:{port}/health").is_success:
-                return
+def wait_until(condition: Callable[[], object], description: str) -> None:
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Waited {WAIT_TIMEOUT_SECONDS} s until {description}")
         time.sleep(0.1)
-    raise TimeoutError(f"The API on port {port} was not healthy within {START_TIMEOUT_SECONDS} s")
+
+
+def is_healthy(port: int) -> bool:
+    try:
+        return httpx.get(f"http://127.0.0.1:{port}/health").is_success
+    except httpx.TransportError:
+        return False
+
+
+def wait_until_healthy(port: int) -> None:
+    wait_until(lambda: is_healthy(port), f"the API on port {port} is healthy")

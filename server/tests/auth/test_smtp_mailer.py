@@ -1,30 +1,18 @@
 import asyncio
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from couplet.errors import CoupletError
 from couplet.providers.mailer import SmtpMailer
 from couplet.settings import Settings
 from dev.processes import find_free_port
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+from tests.smtp_server import run_smtp_server
 
 
 @pytest.fixture
 def smtp_server():
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port())
-    controller.start()
-    yield controller
-    controller.stop()
+    with run_smtp_server() as server:
+        yield server
 
 
 def send_message(**settings):
