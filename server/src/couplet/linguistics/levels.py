@@ -17,13 +17,13 @@ from couplet.linguistics.tokens import Token
 
 # The lowest Zipf frequency of each level but the last, easiest first.
 _MIN_ZIPF_FREQUENCIES: dict[Framework, tuple[float, ...]] = {
-    "CEFR": (4.9, 4.4, 3.9, 3.4, 3.0),
-    "JLPT": (5.2, 4.8, 4.2, 3.7),
-    "HSK": (5.5, 5.1, 4.8, 4.5, 4.2, 3.9),
-    "TOPIK": (5.1, 4.7, 4.3, 3.9, 3.4),
+    "CEFR": (4.85, 4.4, 3.95, 3.45, 3.0),
+    "JLPT": (4.9, 4.5, 4.0, 3.5),
+    "HSK": (5.3, 4.9, 4.6, 4.4, 4.2, 4.0),
+    "TOPIK": (4.9, 4.4, 3.9, 3.4, 3.0),
 }
 _HSK_STANDARD = "2021"
-_JLPT_SPELLING_SEPARATOR = re.compile(r"\s*[/・;]\s*")
+_JLPT_SPELLING_SEPARATOR = re.compile(r"[\s/・;]+")
 
 
 def assign_levels(tokens: Iterable[Token], lang: TargetLanguage) -> list[Token]:
@@ -34,6 +34,14 @@ def assign_levels(tokens: Iterable[Token], lang: TargetLanguage) -> list[Token]:
 def is_vocabulary(token: Token) -> bool:
     """Return whether `token` is a word to learn, as opposed to a name or a number."""
     return token.pos not in {"name", "number"} and any(map(str.isalpha, token.text))
+
+
+def get_list_key(token: Token, lang: TargetLanguage) -> str | None:
+    """Return the key of `token` in a level list, or None if lists do not grade it."""
+    # Japanese lists leave out the basic particles and hold rare homographs of them (と, で, だ).
+    if not is_vocabulary(token) or (lang == "ja" and token.pos == "particle"):
+        return None
+    return normalize_key(token.lemma, lang)
 
 
 def index_level_list(entries: Iterable[tuple[str, str]], lang: TargetLanguage) -> dict[str, str]:
@@ -57,16 +65,16 @@ def index_level_list(entries: Iterable[tuple[str, str]], lang: TargetLanguage) -
 def _assign_level(token: Token, lang: TargetLanguage) -> Token:
     if not is_vocabulary(token):
         return token
-    level, is_level_estimated = _get_level(token.lemma, lang)
+    level, is_level_estimated = _get_level(token.lemma, get_list_key(token, lang), lang)
     return replace(token, level=level, is_level_estimated=is_level_estimated)
 
 
 @lru_cache(maxsize=20_000)
-def _get_level(lemma: str, lang: TargetLanguage) -> tuple[str, bool]:
+def _get_level(lemma: str, list_key: str | None, lang: TargetLanguage) -> tuple[str, bool]:
     """Return the level of `lemma` and whether it is an estimate."""
-    listed_level = _load_bundled_list(lang).get(normalize_key(lemma, lang))
-    if listed_level is not None:
-        return listed_level, False
+    bundled_list = _load_bundled_list(lang)
+    if list_key is not None and list_key in bundled_list:
+        return bundled_list[list_key], False
     framework = get_framework(lang)
     zipf_frequency = get_zipf_frequency(lemma, lang)
     level_index = sum(zipf_frequency < minimum for minimum in _MIN_ZIPF_FREQUENCIES[framework])

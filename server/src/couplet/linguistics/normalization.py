@@ -47,7 +47,7 @@ def normalize_key(text: str, lang: str) -> str:
     if lang != "de":
         key = convert_to_lowercase(key, lang)
     if lang == "th":
-        key = _THAI_DECOMPOSED_SARA_AM.sub("\\1\u0e33", key)
+        key = _THAI_DECOMPOSED_SARA_AM.sub("\\1\u0e33", key).replace("\u0e40\u0e40", "\u0e41")
     if lang in _LANGUAGE_TRANSLATIONS:
         key = key.translate(_LANGUAGE_TRANSLATIONS[lang])
     return key

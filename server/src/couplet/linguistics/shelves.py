@@ -4,8 +4,8 @@ from typing import Literal
 
 Shelf = Literal["beginner", "intermediate", "advanced"]
 
-MIN_INTERMEDIATE_DIFFICULTY = 35
-MIN_ADVANCED_DIFFICULTY = 60
+MIN_INTERMEDIATE_DIFFICULTY = 30
+MIN_ADVANCED_DIFFICULTY = 55
 
 
 def get_shelf(difficulty: float) -> Shelf:

@@ -1,11 +1,19 @@
 """Pinyin with tone marks: from CC-CEDICT for words, and from context for single characters."""
 
-from collections.abc import Callable
+import os
+from collections.abc import Callable, Collection
 from functools import lru_cache
 from typing import NamedTuple
 
+# pypinyin's own phrase table is large, and CC-CEDICT's replaces it.
+os.environ.setdefault("PYPINYIN_NO_PHRASES", "1")
+os.environ.setdefault("PYPINYIN_NO_DICT_COPY", "1")
+
 from pypinyin import Style, lazy_pinyin
 from pypinyin_dict.phrase_pinyin_data.cc_cedict import phrases_dict
+
+DICTIONARY_WORDS: Collection[str] = phrases_dict.keys()
+"""The Simplified headwords of CC-CEDICT that have several characters."""
 
 
 class TaggedWord(NamedTuple):
@@ -29,9 +37,18 @@ _TONE_MARKS = frozenset("āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ")
 # The Traditional character settles a reading that the Simplified one leaves open.
 _TRADITIONAL_READINGS = {"隻": "zhī", "乾": "gān", "幹": "gàn", "髮": "fà", "鬥": "dòu"}
 # The reading of a character that stands alone as a word, where pypinyin prefers another.
-_STANDALONE_READINGS = {"教": "jiāo", "觉": "jiào", "谁": "shéi", "喂": "wèi", "啦": "la"}
+_STANDALONE_READINGS = {
+    "教": "jiāo",
+    "觉": "jiào",
+    "谁": "shéi",
+    "喂": "wèi",
+    "啦": "la",
+    "脏": "zāng",
+    "切": "qiē",
+    "挣": "zhèng",
+}
 # Characters with two common readings as a word, which the neighbouring words do not settle.
-_AMBIGUOUS_CHARACTERS = frozenset("数空弹调背倒转假量系藏盛挑扇散卷吐朝曾乐应处传缝磨冲担晕涨划")
+_AMBIGUOUS_CHARACTERS = frozenset("数空弹调背倒转假量系藏盛挑扇散卷吐朝曾乐应处传缝磨冲担晕涨划待儿")
 
 
 def get_syllables(words: list[TaggedWord], index: int) -> tuple[str, ...]:
@@ -65,21 +82,36 @@ def _read_word(word: str) -> tuple[str, ...]:
     if len(syllables) != len(word):
         return ()
     if word in phrases_dict:
-        syllables = list(map(_choose_syllable, phrases_dict[word], syllables))
-    if word.startswith("不") and len(word) > 1 and word[1] in "是过":
-        syllables[:2] = lazy_pinyin(word[:2], style=Style.TONE)
+        syllables = _choose_reading(word, syllables)
     return tuple(
         _ERHUA_SYLLABLE if index > 0 and syllable == "er" else syllable
         for index, syllable in enumerate(syllables)
     )
 
 
-def _choose_syllable(candidates: list[str], default: str) -> str:
-    """Choose among homographs' syllables; the one in neutral tone is the everyday word (东西)."""
-    for candidate in candidates:
-        if _TONE_MARKS.isdisjoint(candidate):
-            return candidate
-    return default if default in candidates else candidates[0]
+def _choose_reading(word: str, character_syllables: list[str]) -> list[str]:
+    """Choose among the homographs of `word`, given each character's usual syllable.
+
+    A neutral tone marks the everyday word (东西, 便宜), except after the negation 不 (不是).
+    """
+    # CC-CEDICT's table lists the alternatives per syllable, in the order of the homographs.
+    alternatives = phrases_dict[word]
+    readings = [
+        [syllables[min(index, len(syllables) - 1)] for syllables in alternatives]
+        for index in range(max(map(len, alternatives)))
+    ]
+    return max(
+        readings,
+        key=lambda reading: (
+            not _is_neutral(reading[0]),
+            _is_neutral(reading[-1]) != word.startswith("不"),
+            sum(map(str.__eq__, reading, character_syllables)),
+        ),
+    )
+
+
+def _is_neutral(syllable: str) -> bool:
+    return _TONE_MARKS.isdisjoint(syllable)
 
 
 def _is_quantifier(word: TaggedWord) -> bool:
@@ -97,7 +129,8 @@ def _read_de_complement(previous: TaggedWord, following: TaggedWord) -> str | No
 
 
 def _read_de_adverbial(previous: TaggedWord, following: TaggedWord) -> str | None:
-    if previous.tag.startswith(("a", "d", "z", "i", "l")) and following.text:
+    is_after_modifier = len(previous.text) > 1 and previous.tag.startswith(("a", "b", "d", "z", "i", "l"))
+    if is_after_modifier and following.text:
         return "de"
     return None if len(previous.text) > 1 and following.tag.startswith(("v", "p")) else "dì"
 

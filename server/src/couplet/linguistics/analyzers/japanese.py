@@ -1,11 +1,12 @@
 """Japanese: Sudachi's longest units, with each verb and adjective joined to its endings."""
 
+import re
 from collections.abc import Iterator
 from functools import partial
 
 from sudachipy import Dictionary, Morpheme, Tokenizer
 
-from couplet.linguistics.analyzers.japanese_lemmas import JapaneseLemmatizer
+from couplet.linguistics.analyzers.japanese_lemmas import JapaneseLemmatizer, Lemma
 from couplet.linguistics.analyzers.japanese_readings import (
     align_furigana,
     is_misparsed_quantity,
@@ -17,10 +18,14 @@ _INFLECTING_TAGS = {"動詞", "形容詞", "助動詞"}
 _CONJUNCTIVE_ENDINGS = {"て", "で", "ば", "たり", "だり", "ちゃ", "じゃ"}
 # Auxiliaries that follow a complete form of a verb, and that learners meet as separate words.
 _INDEPENDENT_AUXILIARIES = {"だ", "です", "らしい", "べし", "なり"}
+# The volitional and the imperative take no further ending.
+_FINAL_FORMS = {"意志推量形", "命令形"}
+_LATIN_WORD = re.compile("[A-Za-z0-9]+")
 _PARTS_OF_SPEECH: dict[str, PartOfSpeech] = {
     "固有名詞": "name",
     "数詞": "number",
     "名詞": "noun",
+    "名詞的": "noun",
     "代名詞": "pronoun",
     "動詞": "verb",
     "形容詞": "adjective",
@@ -36,9 +41,7 @@ _PARTS_OF_SPEECH: dict[str, PartOfSpeech] = {
 
 def create_analyzer() -> Analyzer:
     dictionary = Dictionary()
-    return partial(
-        _analyze_text, tokenizer=dictionary.tokenizer(), lemmatizer=JapaneseLemmatizer(dictionary)
-    )
+    return partial(_analyze_text, tokenizer=dictionary.tokenizer(), lemmatizer=JapaneseLemmatizer(dictionary))
 
 
 def _analyze_text(text: str, tokenizer: Tokenizer, lemmatizer: JapaneseLemmatizer) -> list[Token]:
@@ -55,9 +58,17 @@ def _group_morphemes(morphemes: list[Morpheme]) -> Iterator[range]:
     """Yield the indexes of each word: a morpheme and the endings that follow it."""
     start = 0
     for index in range(1, len(morphemes) + 1):
-        if index == len(morphemes) or not _is_ending(morphemes, start, index):
+        if index == len(morphemes) or not (
+            _is_latin_word_split(morphemes[index - 1], morphemes[index])
+            or _is_ending(morphemes, start, index)
+        ):
             yield range(start, index)
             start = index
+
+
+def _is_latin_word_split(left: Morpheme, right: Morpheme) -> bool:
+    """Return whether Sudachi split a word in Latin letters at a digit (MP3)."""
+    return _LATIN_WORD.fullmatch(left.surface() + right.surface()) is not None
 
 
 def _is_ending(morphemes: list[Morpheme], start: int, index: int) -> bool:
@@ -65,6 +76,8 @@ def _is_ending(morphemes: list[Morpheme], start: int, index: int) -> bool:
     morpheme, previous = morphemes[index], morphemes[index - 1]
     tags, previous_tags = morpheme.part_of_speech(), previous.part_of_speech()
     if morphemes[start].part_of_speech()[0] not in _INFLECTING_TAGS:
+        return False
+    if previous_tags[5] in _FINAL_FORMS:
         return False
     if previous_tags[0] == "助詞":
         is_after_te_form = previous.surface() in {"て", "で"}
@@ -74,6 +87,9 @@ def _is_ending(morphemes: list[Morpheme], start: int, index: int) -> bool:
         return is_polite_negative_past or morpheme.normalized_form() not in _INDEPENDENT_AUXILIARIES
     if tags[0] == "助詞":
         return tags[1] in {"接続助詞", "副助詞"} and morpheme.surface() in _CONJUNCTIVE_ENDINGS
+    if tags[1] == "助動詞語幹":
+        # The suffix of appearance: 高そう, 降りそう.
+        return morpheme.surface() == "そう" and previous_tags[5].startswith(("語幹", "連用形"))
     # The negative of an adjective or of the copula: 高くない, じゃない.
     is_negatable = previous.surface() == "じゃ" or (
         previous_tags[0] != "動詞" and previous.surface().endswith("く")
@@ -81,14 +97,12 @@ def _is_ending(morphemes: list[Morpheme], start: int, index: int) -> bool:
     return is_negatable and morpheme.dictionary_form() == "ない"
 
 
-def _create_token(
-    morphemes: list[Morpheme], indexes: range, lemmatizer: JapaneseLemmatizer
-) -> Token:
+def _create_token(morphemes: list[Morpheme], indexes: range, lemmatizer: JapaneseLemmatizer) -> Token:
     head = morphemes[indexes.start]
     text = "".join(morphemes[index].surface() for index in indexes)
     readings = [read_morpheme(morphemes, index) for index in indexes]
     reading = "".join(filter(None, readings)) if all(readings) else None
-    lemma = lemmatizer.get_lemma(head)
+    lemma = Lemma(text, None) if _LATIN_WORD.fullmatch(text) else lemmatizer.get_lemma(head)
     return Token(
         text,
         lemma.spelling,
@@ -102,7 +116,9 @@ def _create_token(
 
 
 def _get_part_of_speech(morpheme: Morpheme) -> PartOfSpeech | None:
-    if is_misparsed_quantity(morpheme):
+    if morpheme.surface()[0].isdigit() or is_misparsed_quantity(morpheme):
         return "number"
+    if morpheme.surface().isascii():
+        return "name"
     tag, subtag = morpheme.part_of_speech()[:2]
     return _PARTS_OF_SPEECH.get(subtag) or _PARTS_OF_SPEECH.get(tag)

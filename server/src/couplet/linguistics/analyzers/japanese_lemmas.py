@@ -43,6 +43,9 @@ class JapaneseLemmatizer:
         normalized_lemma = Lemma(entry.normalized_form(), own_lemma.reading)
         if normalized_lemma in self._usual_spellings:
             return Lemma(self._usual_spellings[normalized_lemma], own_lemma.reading)
+        if normalized_lemma.spelling.startswith("御") and own_lemma.reading.startswith(("お", "ご")):
+            # The honorific prefix is written in kana: お店, not 御店.
+            return Lemma(own_lemma.reading[0] + normalized_lemma.spelling[1:], own_lemma.reading)
         if normalized_lemma == own_lemma or self._is_listed(normalized_lemma):
             return normalized_lemma
         if _KATAKANA_WORD.fullmatch(normalized_lemma.spelling):

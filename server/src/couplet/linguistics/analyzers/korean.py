@@ -49,11 +49,14 @@ _PARTS_OF_SPEECH: dict[str, PartOfSpeech] = {
 # The syllables that begin with i or y, before which a compound may insert an n sound.
 _N_INSERTION_SYLLABLE = re.compile("[야-얳여-옣요-욯유-윻이-잏]")
 _FINAL_CONSONANT_COUNT = 28
+# Narrower than Kiwi's default of 8, which is slower and no more accurate.
+_BEAM_CUTOFF = 6
 
 
 def create_analyzer() -> Analyzer:
     # The optional dictionaries hold titles and names that swallow ordinary words.
     kiwi = Kiwi(num_workers=1, load_default_dict=False, load_multi_dict=False)
+    kiwi.global_config.cutoff_threshold = _BEAM_CUTOFF
     return partial(_analyze_text, kiwi=kiwi)
 
 

@@ -23,8 +23,9 @@ _RUN = re.compile(
     rf"|(?P<thai>(?:(?!(?:[ก-ฮ]\.){{2}})[{_THAI_LETTERS}])+)"
     r"|(?P<number>\d+(?:[.,:]\d+)*)|(?P<foreign>[^\W\d_\u0e00-\u0e7f]+)"
 )
-# Spellings that look the same as one character, and that have two code points in its place.
-_DECOMPOSED_VOWEL = re.compile("\u0e4d[\u0e48-\u0e4b]?\u0e32")
+# SARA AM and SARA AE are often typed as two code points, which `normalize_key` joins.
+_COMPOSED_VOWELS = "\u0e33\u0e41"
+_DECOMPOSED_VOWEL = re.compile("\u0e4d[\u0e48-\u0e4b]?\u0e32|\u0e40\u0e40")
 _RUN_PARTS_OF_SPEECH: dict[str | None, PartOfSpeech] = {
     "abbreviation": "noun",
     "number": "number",
@@ -72,13 +73,12 @@ def _analyze_text(text: str, word_costs: Mapping[str, float]) -> list[Token]:
 def _analyze_thai_run(run: re.Match[str], word_costs: Mapping[str, float]) -> Iterator[Token]:
     clusters = split_clusters(normalize_key(run[0], "th"))
     words = find_cheapest_segmentation(clusters, word_costs)
-    # Each SARA AM of a word may take two code points in the text.
     decomposed_ends = {match.end() for match in _DECOMPOSED_VOWEL.finditer(run[0])}
     start = 0
     for word, tag in zip(words, tag_words(words), strict=True):
         end = start
         for character in word:
-            end += 2 if character == "\u0e33" and end + 2 in decomposed_ends else 1
+            end += 2 if character in _COMPOSED_VOWELS and end + 2 in decomposed_ends else 1
         offset = run.start()
         yield Token(run[0][start:end], word, offset + start, offset + end, _PARTS_OF_SPEECH.get(tag))
         start = end
