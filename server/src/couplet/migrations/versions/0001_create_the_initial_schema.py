@@ -10,6 +10,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "cached_recordings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("audio", sa.LargeBinary(), nullable=False),
+        sa.Column("credit", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cached_recordings")),
+    )
+    op.create_table(
         "caption_fetches",
         sa.Column("video_id", sa.Text(), nullable=False),
         sa.Column("lang", sa.Text(), nullable=False),
@@ -17,6 +24,59 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("video_id", "lang", name=op.f("pk_caption_fetches")),
+    )
+    op.create_table(
+        "dictionary_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("gloss_lang", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("headword", sa.Text(), nullable=False),
+        sa.Column("pos", sa.Text(), nullable=True),
+        sa.Column("readings", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("ipa", sa.Text(), nullable=True),
+        sa.Column("recording_id", sa.Uuid(), nullable=True),
+        sa.Column("recording_url", sa.Text(), nullable=True),
+        sa.Column("senses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("linked_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dictionary_entries")),
+    )
+    op.create_index(
+        op.f("ix_dictionary_entries_key_lang"), "dictionary_entries", ["key", "lang"], unique=False
+    )
+    op.create_index(
+        op.f("ix_dictionary_entries_recording_id"),
+        "dictionary_entries",
+        ["recording_id"],
+        unique=False,
+        postgresql_where=sa.text("recording_id IS NOT NULL"),
+    )
+    op.create_table(
+        "dictionary_sources",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("gloss_lang", sa.Text(), nullable=False),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.Column("is_sample", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dictionary_sources")),
+    )
+    op.create_table(
+        "dictionary_translations",
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column("synset_index", sa.Integer(), nullable=False),
+        sa.Column("member_index", sa.Integer(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("pos", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint(
+            "source_id", "synset_index", "member_index", name=op.f("pk_dictionary_translations")
+        ),
+    )
+    op.create_index(
+        op.f("ix_dictionary_translations_key_lang"), "dictionary_translations", ["key", "lang"], unique=False
     )
     op.create_table(
         "level_list_entries",
