@@ -86,6 +86,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("lang", "lemma_key", name=op.f("pk_level_list_entries")),
     )
     op.create_table(
+        "model_responses",
+        sa.Column("prompt_hash", sa.Text(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("prompt_hash", name=op.f("pk_model_responses")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
@@ -430,6 +436,8 @@ def upgrade() -> None:
             ["words.user_id", "words.id"],
             name=op.f("fk_review_logs_user_id_word_id"),
             ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_review_logs_user_id"), ondelete="CASCADE"
@@ -476,6 +484,8 @@ def upgrade() -> None:
             ["words.user_id", "words.id"],
             name=op.f("fk_word_contexts_user_id_word_id"),
             ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_word_contexts_user_id"), ondelete="CASCADE"
