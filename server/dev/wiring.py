@@ -8,6 +8,8 @@ from pydantic import SecretStr
 from couplet.providers.production import create_production_providers
 from couplet.runtime import Runtime, create_runtime
 from couplet.settings import Settings
+from dev.dictionary import load_demo_dictionary
+from dev.language_model import DemoLanguageModel
 from dev.mailer import LogMailer
 from dev.mailer import router as mailer_router
 from dev.receipt_verifier import FakeReceiptVerifier
@@ -26,9 +28,11 @@ def create_dev_runtime() -> Runtime:
     settings = DevSettings()
     providers = create_production_providers(settings)
     providers.mailer = LogMailer()
+    providers.language_model = providers.language_model or DemoLanguageModel()
     providers.receipt_verifier = FakeReceiptVerifier()
     return create_runtime(settings, providers)
 
 
 def load_demo(runtime: Runtime) -> None:
     """Add the demo videos and dictionary entries that the database lacks."""
+    load_demo_dictionary(runtime)

@@ -1,0 +1,1 @@
+"""Imported dictionaries, the ranking of their senses, and pronunciation recordings."""

@@ -1,0 +1,1 @@
+"""Explains the grammar of a sentence."""

@@ -1,0 +1,1 @@
+"""Looks up a word or phrase of a cue."""

@@ -1,0 +1,1 @@
+"""Language model responses that a learner waits for, shared by all users."""
