@@ -10,6 +10,7 @@ import { SettingsScreen } from '@/src/components/settings/SettingsScreen';
 import { AppText, Icon } from '@/src/components/ui';
 import { WordListScreen } from '@/src/components/words/WordListScreen';
 import { useReviewQueue } from '@/src/data/learner';
+import { useSignInPrompt } from '@/src/hooks/useSignInPrompt';
 import { useTheme } from '@/src/theme';
 import type { TabParams } from '@/src/utils/routes';
 
@@ -31,6 +32,7 @@ export function TabNavigator() {
   const { colors, getFont } = useTheme();
   const insets = useSafeAreaInsets();
   const dueCount = useReviewQueue().data?.dueCount ?? 0;
+  useSignInPrompt();
 
   const dueOptions = {
     tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,

@@ -1,5 +1,8 @@
 import { unavailableBilling } from '@/src/services/billing/unavailableBilling';
 import { watchDeviceConnectivity } from '@/src/services/connectivity';
+import { expoDeviceFiles } from '@/src/services/files/expoDeviceFiles';
+import { expoAudioOutput } from '@/src/services/pronunciation/expoAudioOutput';
+import { expoNotifier } from '@/src/services/reminders/expoNotifier';
 import type { Services } from '@/src/services/services';
 import { secureTokenStorage } from '@/src/services/session/tokenStorage';
 import { expoLearnerStorage } from '@/src/storage/expoLearnerStorage';
@@ -14,5 +17,8 @@ export function createProductionServices(apiBaseUrl: string): Services {
     tokenStorage: secureTokenStorage,
     learnerStorage: expoLearnerStorage,
     billing: unavailableBilling,
+    audioOutput: expoAudioOutput,
+    files: expoDeviceFiles,
+    notifier: expoNotifier,
   };
 }

@@ -1,9 +1,13 @@
 import type { Services } from '@/src/services/services';
 
+import { browserDevice } from './browserDevice';
+
 const TOKEN_KEY = 'sessionToken';
 
 /** Replaces the services that exist only on a phone. */
 export const browserServices: Partial<Services> = {
+  ...browserDevice,
+
   tokenStorage: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

@@ -5,6 +5,7 @@ import { createProductionServices } from '@/app/productionServices';
 import { registerApp } from '@/app/registerApp';
 import { systemClock } from '@/src/utils/clock';
 
+import { registerBillingTriggers } from './billingTriggers';
 import { browserServices } from './browserServices';
 import { FakeBilling } from './FakeBilling';
 
@@ -18,6 +19,7 @@ function getApiBaseUrl(): string {
 }
 
 const billing = new FakeBilling(systemClock);
+registerBillingTriggers(billing);
 
 registerApp({
   ...createProductionServices(getApiBaseUrl()),

@@ -51,10 +51,7 @@ export function signIn(services: TestServices, settings: Partial<Settings> = {})
 /** Renders `Screen` above the tabs for a signed-in user, and waits until their database is open. */
 export async function renderScreen(Screen: ScreenComponent, options: Options = {}) {
   const { params, settings, seed, services = createTestServices() } = options;
-  const screens = { ...options.screens, [TESTED_ROUTE_NAME]: Screen } as Record<
-    string,
-    ComponentType
-  >;
+  const screens: Options['screens'] = { ...options.screens, [TESTED_ROUTE_NAME]: Screen };
   const userId = services.api.account.user.id;
   await signIn(services, settings);
   if (seed) await seed(await openLearnerStore(services.learnerStorage, userId, services.clock));
@@ -77,7 +74,11 @@ export async function renderScreen(Screen: ScreenComponent, options: Options = {
           <NavigationContainer ref={navigation} initialState={{ routes }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               {[...ROUTE_NAMES, TESTED_ROUTE_NAME].map((name) => (
-                <Stack.Screen key={name} name={name} component={screens[name] ?? EmptyScreen} />
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={(screens[name] ?? EmptyScreen) as ComponentType}
+                />
               ))}
             </Stack.Navigator>
           </NavigationContainer>

@@ -5,6 +5,7 @@ import { FakeBilling } from '../FakeBilling';
 import { createInMemoryApi } from '../inMemoryApi';
 import { createSqlJsStorage } from './sqlJsStorage';
 import { createTestClock } from './testClock';
+import { createTestDevice } from './testDevice';
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
@@ -26,6 +27,7 @@ export function createTestServices(clock = createTestClock()) {
     tokenStorage: createMemoryTokenStorage(),
     learnerStorage: createSqlJsStorage(),
     billing: new FakeBilling(clock),
+    ...createTestDevice(),
   } satisfies Services;
   return { ...services, api };
 }

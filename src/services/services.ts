@@ -4,6 +4,9 @@ import type { LearnerStorage } from '@/src/storage/sqlDriver';
 import type { Clock } from '@/src/utils/clock';
 
 import type { Billing } from './billing/billing';
+import type { DeviceFiles } from './files/deviceFiles';
+import type { AudioOutput } from './pronunciation/audioOutput';
+import type { Notifier } from './reminders/notifier';
 import type { TokenStorage } from './session/tokenStorage';
 
 /** Everything outside the app that an entry point or a test can replace. */
@@ -17,6 +20,9 @@ export type Services = {
   tokenStorage: TokenStorage;
   learnerStorage: LearnerStorage;
   billing: Billing;
+  audioOutput: AudioOutput;
+  files: DeviceFiles;
+  notifier: Notifier;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -45,10 +45,11 @@ export type RootStackParams = {
 
 export type OnboardingParams = {
   Welcome: undefined;
+  InterfaceLanguage: undefined;
   TargetLanguage: undefined;
   NativeLanguage: undefined;
   Level: undefined;
-  Account: { isReturning: boolean };
+  Account: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

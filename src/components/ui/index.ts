@@ -16,6 +16,7 @@ export { ListRow } from './ListRow';
 export { ListSection } from './ListSection';
 export { NavigationHeader } from './NavigationHeader';
 export { OfflineBanner } from './OfflineBanner';
+export { PageHeading } from './PageHeading';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

@@ -77,6 +77,8 @@ export async function endSession(
   if (user === null) return;
   useSession.setState(SIGNED_OUT_SESSION);
   await loadSettings(null, getDeviceLanguageSettings());
+  await services.notifier.replaceReminders([]);
+  await services.files.deleteDownloads();
 
   if (shouldWipeData) {
     await deleteLearnerData(services.learnerStorage, user.id);
