@@ -1,27 +1,30 @@
 """Hands the stand-ins to the production server."""
 
-from pathlib import Path
 
 from fastapi import APIRouter
-from pydantic import SecretStr
+from pydantic import DirectoryPath, SecretStr
 
 from couplet.providers.production import create_production_providers
 from couplet.runtime import Runtime, create_runtime
 from couplet.settings import Settings
+from dev.demo.loader import VIDEO_DIRECTORY
 from dev.dictionary import load_demo_dictionary
 from dev.language_model import DemoLanguageModel
 from dev.mailer import LogMailer
 from dev.mailer import router as mailer_router
 from dev.receipt_verifier import FakeReceiptVerifier
+from dev.video_loading import load_local_videos
+from dev.video_routes import router as video_router
+from dev.video_source import LocalVideoSource
 
-DEV_ROUTERS: list[APIRouter] = [mailer_router]
+DEV_ROUTERS: list[APIRouter] = [mailer_router, video_router]
 
 
 class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-secret-that-production-refuses")
     curator_emails: str = "curator@example.com"
     max_sign_in_requests_per_address_per_hour: int = 100_000
-    dev_video_directory: Path | None = None
+    dev_video_directory: DirectoryPath | None = None
 
 
 def create_dev_runtime() -> Runtime:
@@ -30,9 +33,12 @@ def create_dev_runtime() -> Runtime:
     providers.mailer = LogMailer()
     providers.language_model = providers.language_model or DemoLanguageModel()
     providers.receipt_verifier = FakeReceiptVerifier()
+    video_directories = [path for path in (VIDEO_DIRECTORY, settings.dev_video_directory) if path]
+    providers.video_source = LocalVideoSource(video_directories, providers.video_source)
     return create_runtime(settings, providers)
 
 
 def load_demo(runtime: Runtime) -> None:
     """Add the demo videos and dictionary entries that the database lacks."""
     load_demo_dictionary(runtime)
+    load_local_videos(runtime)

@@ -10,11 +10,13 @@ from sqlalchemy.orm import Session
 
 from couplet.errors import InvalidInputError
 from couplet.linguistics.frameworks import FRAMEWORK_LEVELS, get_framework
+from couplet.linguistics.normalization import normalize_key
 from couplet.recommendations.schemas import LearnerLevel, RecommendedVideo
 from couplet.subtitles.lemma_counts import LEMMA_COUNT_TYPE, get_lemma_id
 from couplet.subtitles.models import VideoVocabulary
 from couplet.videos.models import IS_LISTED, Video
 from couplet.videos.schemas import VideoSummary
+from couplet.vocabulary.service import get_known_lemmas
 
 IDEAL_SHARE = 0.925
 MAX_SHARE_DISTANCE = 0.125
@@ -37,7 +39,9 @@ def load_learner_vocabulary(session: Session, user_id: UUID, level: LearnerLevel
     threshold = level.level_threshold or levels[0]
     if threshold not in levels:
         raise InvalidInputError("invalid_request", f"levelThreshold must be one of {', '.join(levels)}")
-    lemma_keys: list[str] = []
+    lemma_keys = (
+        normalize_key(lemma, level.lang) for lemma in get_known_lemmas(session, user_id, level.lang)
+    )
     lemma_ids = np.fromiter(map(get_lemma_id, lemma_keys), dtype=np.uint32)
     return LearnerVocabulary(level.lang, lemma_ids, levels.index(threshold))
 

@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from couplet.linguistics.tokens import Token
+
 
 @dataclass(frozen=True, slots=True)
 class Caption:
@@ -18,3 +20,13 @@ class CaptionSet:
     captions: Sequence[Caption]
     is_automatic: bool
     """Whether speech recognition wrote the captions, whose boundaries then ignore sentences."""
+
+
+@dataclass(frozen=True, slots=True)
+class PreparedCue:
+    """A cue that is ready to store: one line of NFC text, with its tokens if the track is studied."""
+
+    start_ms: int
+    end_ms: int
+    text: str
+    tokens: Sequence[Token] = ()

@@ -46,6 +46,8 @@ class SubtitleTrack(Base):
     failure_code: Mapped[str | None]
     lease_expires_at: Mapped[datetime | None] = mapped_column(index=True)
     resume_position_ms: Mapped[int] = mapped_column(default=0)
+    step_attempt_count: Mapped[int] = mapped_column(default=0)
+    """How often the step at `resume_position_ms` was started."""
 
     @property
     def retries_left(self) -> int:

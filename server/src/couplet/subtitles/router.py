@@ -2,10 +2,18 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Query, Response
+from limits import RateLimitItemPerDay
+from sqlalchemy.orm import Session
 
 from couplet.auth.dependencies import CurrentUser
 from couplet.dependencies import CurrentRuntime, DatabaseSession
+from couplet.runtime import Runtime
+from couplet.subtitles.fetching import request_fetches
+from couplet.subtitles.responses import build_outline, compute_etag, serialize_tracks
 from couplet.subtitles.schemas import LanguagePair, VideoTracks
+from couplet.subtitles.state import load_video_state
+from couplet.subtitles.tasks import fetch_captions
+from couplet.users.models import User
 from couplet.videos.schemas import VideoId
 
 router = APIRouter(prefix="/videos/{video_id}/tracks", tags=["subtitles"])
@@ -21,7 +29,16 @@ def get_tracks(
     if_none_match: Annotated[str | None, Header()] = None,
 ) -> Response:
     """Return a video's best tracks, and start fetching those that the source has and the server lacks."""
-    return Response()
+    state = load_video_state(session, video_id, languages)
+    if langs := state.list_fetchable_langs():
+        if state.video is None:
+            count_source_request(runtime, user)
+        start_fetches(runtime, session, video_id, langs)
+    outline = build_outline(state)
+    headers = {"ETag": compute_etag(outline), "Cache-Control": "private, no-cache"}
+    if if_none_match and headers["ETag"].removeprefix("W/") in if_none_match:
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    return Response(serialize_tracks(session, outline), media_type="application/json", headers=headers)
 
 
 @router.post("/retry", status_code=HTTPStatus.NO_CONTENT)
@@ -33,3 +50,18 @@ def retry_caption_fetch(
     runtime: CurrentRuntime,
 ) -> None:
     """Ask the source again for the tracks that the server lacks."""
+    if langs := load_video_state(session, video_id, languages).list_missing_langs():
+        count_source_request(runtime, user)
+        start_fetches(runtime, session, video_id, langs)
+
+
+def count_source_request(runtime: Runtime, user: User) -> None:
+    limit = RateLimitItemPerDay(runtime.settings.max_new_videos_per_day)
+    runtime.rate_limiter.consume("too_many_new_videos", user.id, limit)
+
+
+def start_fetches(runtime: Runtime, session: Session, video_id: str, langs: set[str]) -> None:
+    is_added = request_fetches(runtime, session, video_id, langs)
+    session.commit()
+    if is_added:
+        runtime.task_queue.enqueue(fetch_captions, video_id)

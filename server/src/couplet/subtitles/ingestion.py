@@ -1,0 +1,146 @@
+"""The one pipeline from captions of any origin to a stored track. Nothing here commits."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from typing import Any, TypeGuard
+
+from sqlalchemy import delete, func, insert, select
+from sqlalchemy.orm import Session
+
+from couplet.levels.service import apply_level_lists
+from couplet.linguistics.analysis import analyze_text
+from couplet.linguistics.chinese_script import ChineseScript, convert_chinese_script
+from couplet.linguistics.difficulty import TokenizedCue, compute_difficulty
+from couplet.linguistics.languages import TARGET_LANGUAGES, TargetLanguage
+from couplet.linguistics.tokens import Token, serialize_token
+from couplet.subtitles.captions import CaptionSet, PreparedCue
+from couplet.subtitles.cleaning import SOUND_LABEL, clean_captions
+from couplet.subtitles.lemma_counts import pack_lemma_counts
+from couplet.subtitles.models import Cue, SubtitleTrack, VideoVocabulary
+from couplet.subtitles.parsing import UnreadableCaptionsError
+from couplet.subtitles.regrouping import regroup_captions, split_long_captions
+from couplet.subtitles.selection import list_tracks, select_target_track
+from couplet.subtitles.sentences import find_sentence_indexes
+from couplet.videos.service import lock_video
+
+CHINESE_SCRIPTS: tuple[ChineseScript, ...] = ("zh-Hans", "zh-Hant")
+
+
+def ingest_captions(session: Session, video_id: str, lang: str, caption_set: CaptionSet) -> SubtitleTrack:
+    """Store `caption_set` as the video's native track in `lang`, in place of an existing one."""
+    return store_native_track(
+        session, video_id, lang, prepare_cues(caption_set, lang), caption_set.is_automatic
+    )
+
+
+def prepare_cues(caption_set: CaptionSet, lang: str) -> list[PreparedCue]:
+    """Clean, regroup and, in a target language, tokenize captions. The first call loads an analyzer."""
+    captions = clean_captions(caption_set)
+    if lang in CHINESE_SCRIPTS:
+        captions = [replace(item, text=convert_chinese_script(item.text, lang)) for item in captions]
+    build_cues = regroup_captions if caption_set.is_automatic else split_long_captions
+    cues: list[PreparedCue] = []
+    for caption in build_cues(captions, lang):
+        # Words that share one start time would otherwise give a cue that is never shown.
+        start_ms = max(caption.start_ms, cues[-1].end_ms if cues else 0)
+        end_ms = max(caption.end_ms, start_ms + 1)
+        cues.append(PreparedCue(start_ms, end_ms, caption.text, find_tokens(caption.text, lang)))
+    return cues
+
+
+def is_target_language(lang: str) -> TypeGuard[TargetLanguage]:
+    return lang in TARGET_LANGUAGES
+
+
+def find_tokens(text: str, lang: str) -> list[Token]:
+    if not is_target_language(lang) or SOUND_LABEL.fullmatch(text):
+        return []
+    return analyze_text(text, lang)
+
+
+def store_native_track(
+    session: Session, video_id: str, lang: str, cues: Sequence[PreparedCue], is_automatic: bool
+) -> SubtitleTrack:
+    if not cues:
+        raise UnreadableCaptionsError("The file has no caption with text")
+    lock_video(session, video_id)
+    session.execute(delete(SubtitleTrack).filter_by(video_id=video_id, lang=lang, origin="native"))
+    track = SubtitleTrack(video_id=video_id, lang=lang, origin="native", is_automatic=is_automatic)
+    session.add(track)
+    session.flush()
+    append_cues(session, track, cues)
+    finish_track(session, track)
+    return track
+
+
+def append_cues(session: Session, track: SubtitleTrack, cues: Sequence[PreparedCue]) -> None:
+    """Store `cues` after the track's last cue, with the levels of the imported level lists."""
+    if not cues:
+        return
+    first_index = session.scalar(select(func.count()).where(Cue.track_id == track.id)) or 0
+    token_lists: Sequence[Sequence[Token]] = [cue.tokens for cue in cues]
+    if is_target_language(track.lang):
+        token_lists = apply_level_lists(session, track.lang, token_lists)
+    sentence_indexes = find_sentence_indexes(cues)
+    rows = [
+        {
+            "track_id": track.id,
+            "index": first_index + index,
+            "sentence_index": first_index + sentence_indexes[index],
+            "start_ms": cue.start_ms,
+            "end_ms": cue.end_ms,
+            "text": cue.text,
+            "tokens": [serialize_token(token) for token in token_lists[index]],
+        }
+        for index, cue in enumerate(cues)
+    ]
+    session.execute(insert(Cue), rows)
+    track.revision += 1
+
+
+def finish_track(session: Session, track: SubtitleTrack) -> None:
+    """Mark `track` as ready. If learners now study from it, it sets the video's vocabulary and score."""
+    track.status = "ready"
+    track.progress = 1
+    track.failure_code = None
+    track.lease_expires_at = None
+    lang = track.lang
+    if track.origin == "machine_translated" or not is_target_language(lang):
+        return
+    video = lock_video(session, track.video_id)
+    if select_target_track(list_tracks(session, video.id), lang) is not track:
+        return
+    cues = load_tokenized_cues(session, track)
+    session.execute(delete(VideoVocabulary).filter_by(video_id=video.id, lang=lang))
+    if lemma_counts := pack_lemma_counts((token for cue in cues for token in cue.tokens), lang):
+        session.execute(
+            insert(VideoVocabulary).values(video_id=video.id, lang=lang, lemma_counts=lemma_counts)
+        )
+    if video.lang == lang:
+        difficulty = compute_difficulty(cues, lang)
+        video.computed_difficulty = None if difficulty is None else round(difficulty, 1)
+        video.has_captions = True
+
+
+def load_tokenized_cues(session: Session, track: SubtitleTrack) -> list[TokenizedCue]:
+    rows = session.execute(
+        select(Cue.text, Cue.tokens, Cue.start_ms, Cue.end_ms)
+        .filter_by(track_id=track.id)
+        .order_by(Cue.index)
+    )
+    return [
+        TokenizedCue(text, [deserialize_token(token) for token in tokens], start_ms, end_ms)
+        for text, tokens, start_ms, end_ms in rows
+    ]
+
+
+def deserialize_token(fields: dict[str, Any]) -> Token:
+    """Return a stored token without its readings, which scoring does not use."""
+    return Token(
+        fields["text"],
+        fields["lemma"],
+        fields["start"],
+        fields["end"],
+        pos=fields.get("pos"),
+        level=fields.get("level"),
+    )
