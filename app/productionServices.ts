@@ -3,6 +3,7 @@ import { watchDeviceConnectivity } from '@/src/services/connectivity';
 import { expoDeviceFiles } from '@/src/services/files/expoDeviceFiles';
 import { expoAudioOutput } from '@/src/services/pronunciation/expoAudioOutput';
 import { expoNotifier } from '@/src/services/reminders/expoNotifier';
+import { youTubePlatform } from '@/src/services/player/youTubePlatform';
 import type { Services } from '@/src/services/services';
 import { secureTokenStorage } from '@/src/services/session/tokenStorage';
 import { expoLearnerStorage } from '@/src/storage/expoLearnerStorage';
@@ -17,6 +18,7 @@ export function createProductionServices(apiBaseUrl: string): Services {
     tokenStorage: secureTokenStorage,
     learnerStorage: expoLearnerStorage,
     billing: unavailableBilling,
+    player: youTubePlatform,
     audioOutput: expoAudioOutput,
     files: expoDeviceFiles,
     notifier: expoNotifier,

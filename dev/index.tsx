@@ -8,6 +8,7 @@ import { systemClock } from '@/src/utils/clock';
 import { registerBillingTriggers } from './billingTriggers';
 import { browserServices } from './browserServices';
 import { FakeBilling } from './FakeBilling';
+import { createDevPlayerPlatform } from './player/devPlayerPlatform';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -18,11 +19,13 @@ function getApiBaseUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 }
 
+const apiBaseUrl = getApiBaseUrl();
 const billing = new FakeBilling(systemClock);
 registerBillingTriggers(billing);
 
 registerApp({
-  ...createProductionServices(getApiBaseUrl()),
+  ...createProductionServices(apiBaseUrl),
   ...(isBrowser && browserServices),
   billing,
+  player: createDevPlayerPlatform(apiBaseUrl),
 });

@@ -3,6 +3,7 @@ import type { TokenStorage } from '@/src/services/session/tokenStorage';
 
 import { FakeBilling } from '../FakeBilling';
 import { createInMemoryApi } from '../inMemoryApi';
+import { createFakePlayerPlatform } from '../player/fakePlayerPlatform';
 import { createSqlJsStorage } from './sqlJsStorage';
 import { createTestClock } from './testClock';
 import { createTestDevice } from './testDevice';
@@ -27,6 +28,7 @@ export function createTestServices(clock = createTestClock()) {
     tokenStorage: createMemoryTokenStorage(),
     learnerStorage: createSqlJsStorage(),
     billing: new FakeBilling(clock),
+    player: createFakePlayerPlatform(),
     ...createTestDevice(),
   } satisfies Services;
   return { ...services, api };

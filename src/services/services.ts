@@ -5,6 +5,7 @@ import type { Clock } from '@/src/utils/clock';
 
 import type { Billing } from './billing/billing';
 import type { DeviceFiles } from './files/deviceFiles';
+import type { PlayerPlatform } from './player/playerPlatform';
 import type { AudioOutput } from './pronunciation/audioOutput';
 import type { Notifier } from './reminders/notifier';
 import type { TokenStorage } from './session/tokenStorage';
@@ -20,6 +21,7 @@ export type Services = {
   tokenStorage: TokenStorage;
   learnerStorage: LearnerStorage;
   billing: Billing;
+  player: PlayerPlatform;
   audioOutput: AudioOutput;
   files: DeviceFiles;
   notifier: Notifier;

@@ -7,6 +7,8 @@ import { useSyncStatus } from '@/src/data/learner';
 import { useSignOut } from '@/src/data/signOut';
 import { useSession } from '@/src/services/session/sessionStore';
 
+import { SyncRow } from './SyncRow';
+
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,13 +20,15 @@ export function AccountSection() {
   return (
     <>
       <ListSection title={t('settings.account.title')}>
-        {isExpired && (
+        {isExpired ? (
           <ListRow
             icon="log-in-outline"
             label={t('onboarding.expired.title')}
             description={t('settings.account.expired')}
             onPress={() => navigation.navigate('SignIn')}
           />
+        ) : (
+          <SyncRow />
         )}
         <ListRow
           icon="log-out-outline"

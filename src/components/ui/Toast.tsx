@@ -1,5 +1,5 @@
 import { toast, ToastPosition, Toasts } from '@backpackapp-io/react-native-toast';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, useTheme } from '@/src/theme';
 
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 6000;
 const TAB_BAR_CLEARANCE = 56;
+/** In landscape a toast stays within the Player's right column. */
+const LANDSCAPE_WIDTH_RATIO = 0.38;
 
 type ToastAction = { label: string; onPress: () => void };
 
@@ -40,10 +42,15 @@ function ToastContent({ id, message, action, width }: ToastContentProps) {
 
 /** Shows `message` at the bottom of the screen, clear of the video, in place of any other toast. */
 export function showToast(message: string, action?: ToastAction): void {
+  const screen = Dimensions.get('window');
+  const placement =
+    screen.width > screen.height
+      ? { position: ToastPosition.BOTTOM_RIGHT, width: screen.width * LANDSCAPE_WIDTH_RATIO }
+      : { position: ToastPosition.BOTTOM };
   toast.remove();
   toast(message, {
     accessabilityMessage: message,
-    position: ToastPosition.BOTTOM,
+    ...placement,
     duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     customToast: ({ id, width }) => (
       <ToastContent id={id} message={message} action={action} width={width} />

@@ -9,6 +9,7 @@ import { loadSettings } from '@/src/storage/settingsStore';
 import { readStoredValue, wipeUserStorage, writeStoredValue } from '@/src/storage/userStorage';
 import { matchNativeLanguage } from '@/src/utils/languages';
 
+import { reportError } from '../crashReports';
 import type { Services } from '../services';
 import { SIGNED_OUT_SESSION, useSession, type SessionUser } from './sessionStore';
 
@@ -77,8 +78,9 @@ export async function endSession(
   if (user === null) return;
   useSession.setState(SIGNED_OUT_SESSION);
   await loadSettings(null, getDeviceLanguageSettings());
-  await services.notifier.replaceReminders([]);
-  await services.files.deleteDownloads();
+  // A failure here must not keep the token or the database on the device.
+  await services.notifier.replaceReminders([]).catch(reportError);
+  await services.files.deleteDownloads().catch(reportError);
 
   if (shouldWipeData) {
     await deleteLearnerData(services.learnerStorage, user.id);
