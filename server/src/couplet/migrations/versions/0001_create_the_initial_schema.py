@@ -258,6 +258,7 @@ def upgrade() -> None:
         sa.Column("failure_code", sa.Text(), nullable=True),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resume_position_ms", sa.Integer(), nullable=False),
+        sa.Column("step_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["requester_id"], ["users.id"], name=op.f("fk_subtitle_tracks_requester_id"), ondelete="SET NULL"
         ),
