@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 from collections.abc import Collection
 from dataclasses import dataclass
 
@@ -10,6 +11,7 @@ from charset_normalizer import from_bytes
 from couplet.errors import InvalidInputError
 
 DELIMITERS = ",;\t|"
+UNICODE_ENCODINGS = ["utf_8", "utf_16"]
 
 
 @dataclass(frozen=True)
@@ -21,9 +23,12 @@ class TableRow:
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content).best()
+    """Decode UTF-8 or UTF-16. Legacy code pages are refused, since guessing one garbles short files."""
+    match = from_bytes(content, cp_isolation=UNICODE_ENCODINGS, threshold=math.inf).best()
     if match is None:
-        raise InvalidInputError("unreadable_file", "The file is not text in a known encoding")
+        raise InvalidInputError(
+            "unreadable_file", "The file's encoding is not UTF-8 or UTF-16; save it as UTF-8"
+        )
     return str(match)
 
 
