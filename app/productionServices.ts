@@ -6,6 +6,7 @@ import { expoNotifier } from '@/src/services/reminders/expoNotifier';
 import { youTubePlatform } from '@/src/services/player/youTubePlatform';
 import type { Services } from '@/src/services/services';
 import { secureTokenStorage } from '@/src/services/session/tokenStorage';
+import { openWebSocket } from '@/src/services/socket';
 import { expoLearnerStorage } from '@/src/storage/expoLearnerStorage';
 import { systemClock } from '@/src/utils/clock';
 
@@ -13,6 +14,7 @@ export function createProductionServices(apiBaseUrl: string): Services {
   return {
     apiBaseUrl: apiBaseUrl.replace(/\/+$/, ''),
     fetch: (request, init) => fetch(request, init),
+    openWebSocket,
     watchConnectivity: watchDeviceConnectivity,
     clock: systemClock,
     tokenStorage: secureTokenStorage,

@@ -13,10 +13,11 @@ export function createDevPlayerPlatform(apiBaseUrl: string): PlayerPlatform {
     Host: isBrowser ? IframePlayerHost : youTubePlatform.Host,
 
     async resolveSource(videoId) {
-      const standInUrl = `${apiBaseUrl}/dev/player/${videoId}/iframe_api`;
-      const response = await fetch(standInUrl);
+      const response = await fetch(`${apiBaseUrl}/dev/videos/${videoId}`);
       // Android blocks HTTP content in an HTTPS page, so the page takes the server's origin.
-      if (response.status !== 404) return { apiUrl: standInUrl, origin: apiBaseUrl };
+      if (response.status !== 404) {
+        return { apiUrl: `${apiBaseUrl}/dev/player/iframe_api`, origin: apiBaseUrl };
+      }
       return isBrowser
         ? { apiUrl: YOUTUBE_API_URL, origin: window.location.origin }
         : youTubePlatform.resolveSource(videoId);

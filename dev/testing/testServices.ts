@@ -23,6 +23,7 @@ export function createTestServices(clock = createTestClock()) {
   const services = {
     apiBaseUrl: 'https://api.test',
     fetch: api.fetch,
+    openWebSocket: api.videos.openWebSocket,
     watchConnectivity: api.watchConnectivity,
     clock,
     tokenStorage: createMemoryTokenStorage(),

@@ -1,17 +1,19 @@
 // The part of YouTube's IFrame API that the player page uses, over an HTML video element.
-// player_stand_in.py defines `video`: { isAvailable, mediaUrl, thumbnailUrl, durationSec }.
 (() => {
   const STATES = { unstarted: -1, ended: 0, playing: 1, paused: 2, buffering: 3 };
   const ERROR_CODES = { media: 5, unavailable: 100 };
-  const resolveUrl = ((base) => (url) => new URL(url, base).href)(document.currentScript.src);
+  const { origin } = new URL(document.currentScript.src);
 
   /** Replaces the video element's clock for a video that has no media file. */
   class MediaClock {
-    duration = video.durationSec;
     paused = true;
     #rate = 1;
     #baseSec = 0;
     #baseTimeMs = 0;
+
+    constructor(durationSec) {
+      this.duration = durationSec;
+    }
 
     get currentTime() {
       const elapsedSec = this.paused ? 0 : (performance.now() - this.#baseTimeMs) / 1000;
@@ -57,10 +59,18 @@
     #events;
     #hasStarted = false;
 
-    constructor(elementId, { events }) {
+    constructor(elementId, { videoId, events }) {
       this.#events = events;
+      fetch(`${origin}/dev/videos/${videoId}`)
+        .then((response) => response.json())
+        .then((video) => this.#load(elementId, video))
+        .catch(() => events.onError({ data: ERROR_CODES.media }));
+    }
+
+    #load(elementId, video) {
+      const events = this.#events;
       if (!video.isAvailable) {
-        setTimeout(() => events.onError({ data: ERROR_CODES.unavailable }));
+        events.onError({ data: ERROR_CODES.unavailable });
         return;
       }
 
@@ -68,17 +78,17 @@
       element.playsInline = true;
       element.style.cssText = 'display: block; width: 100%; height: 100%';
       element.onclick = () => (this.#media.paused ? this.playVideo() : this.pauseVideo());
-      if (video.thumbnailUrl) element.poster = resolveUrl(video.thumbnailUrl);
+      element.poster = origin + video.thumbnailUrl;
       document.getElementById(elementId).replaceWith(element);
 
       if (video.mediaUrl) {
         this.#media = element;
         element.onloadedmetadata = () => events.onReady();
         element.onerror = () => events.onError({ data: ERROR_CODES.media });
-        element.src = resolveUrl(video.mediaUrl);
+        element.src = origin + video.mediaUrl;
       } else {
-        this.#media = new MediaClock();
-        setTimeout(() => events.onReady());
+        this.#media = new MediaClock(video.durationSec);
+        events.onReady();
       }
     }
 

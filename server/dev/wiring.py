@@ -1,6 +1,5 @@
 """Hands the stand-ins to the production server."""
 
-
 from fastapi import APIRouter
 from pydantic import DirectoryPath, SecretStr
 
@@ -12,12 +11,13 @@ from dev.dictionary import load_demo_dictionary
 from dev.language_model import DemoLanguageModel
 from dev.mailer import LogMailer
 from dev.mailer import router as mailer_router
+from dev.player_stand_in import router as player_router
 from dev.receipt_verifier import FakeReceiptVerifier
 from dev.video_loading import load_local_videos
 from dev.video_routes import router as video_router
 from dev.video_source import LocalVideoSource
 
-DEV_ROUTERS: list[APIRouter] = [mailer_router, video_router]
+DEV_ROUTERS: list[APIRouter] = [player_router, mailer_router, video_router]
 
 
 class DevSettings(Settings):

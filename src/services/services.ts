@@ -9,12 +9,14 @@ import type { PlayerPlatform } from './player/playerPlatform';
 import type { AudioOutput } from './pronunciation/audioOutput';
 import type { Notifier } from './reminders/notifier';
 import type { TokenStorage } from './session/tokenStorage';
+import type { OpenSocket } from './socket';
 
 /** Everything outside the app that an entry point or a test can replace. */
 export type Services = {
   /** Without a trailing slash. */
   apiBaseUrl: string;
   fetch: (request: Request, init?: RequestInit) => Promise<Response>;
+  openWebSocket: OpenSocket;
   /** Reports each change of connectivity, and returns the function that unsubscribes. */
   watchConnectivity: (listener: (isOnline: boolean) => void) => () => void;
   clock: Clock;

@@ -73,6 +73,11 @@ export function getBaseLanguage(languageTag: string): string {
   return languageTag.replace(/-.*/, '');
 }
 
+/** True for a language that is written without spaces between words. */
+export function isUnspacedLanguage(languageTag: string): boolean {
+  return ['ja', 'th', 'zh'].includes(getBaseLanguage(languageTag));
+}
+
 export function getTextDirection(languageTag: string): TextDirection {
   return getBaseLanguage(languageTag) === 'ar' ? 'rtl' : 'ltr';
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId, useRef } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import type { PlayerController } from '@/src/services/player/playerController';
@@ -30,7 +30,8 @@ function useSuspensionWhileHidden(player: PlayerController): void {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    const update = (appState: string) => player.setSuspended(!isFocused || appState === 'background');
+    const update = (appState: string) =>
+      player.setSuspended(!isFocused || appState === 'background');
     update(AppState.currentState);
     const subscription = AppState.addEventListener('change', update);
     return () => subscription.remove();
@@ -43,7 +44,7 @@ export function EmbeddedPlayer({ player, title }: Props) {
   const hostRef = useRef<PlayerHostHandle>(null);
   const loadCount = usePlayerState(player, (state) => state.loadCount);
   const { data: source } = useQuery({
-    queryKey: ['playerSource', player.videoId],
+    queryKey: ['playerSource', player.videoId, loadCount],
     queryFn: () => resolveSource(player.videoId),
     staleTime: Infinity,
   });
@@ -52,7 +53,7 @@ export function EmbeddedPlayer({ player, title }: Props) {
   useSuspensionWhileHidden(player);
 
   // Each load of the page gets a new connection and a new load timeout.
-  useEffect(
+  useLayoutEffect(
     () => player.connect((command) => hostRef.current?.sendCommand(command)),
     [player, loadCount],
   );

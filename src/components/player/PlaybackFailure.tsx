@@ -12,7 +12,9 @@ export function PlaybackFailure({ failure, onRetry }: Props) {
   const isOnline = useIsOnline();
 
   if (failure.kind === 'unavailable') {
-    return <StateView isCompact icon="videocam-off-outline" title={t('player.unavailable.title')} />;
+    return (
+      <StateView isCompact icon="videocam-off-outline" title={t('player.unavailable.title')} />
+    );
   }
   return (
     <StateView

@@ -88,6 +88,11 @@ const ANIMATION = { duration: motion.normalMs };
 const styles = StyleSheet.create({
   container: { position: 'absolute', start: 0, end: 0, bottom: 0, overflow: 'hidden' },
   sheet: { flex: 1, borderTopStartRadius: radii.sheet, borderTopEndRadius: radii.sheet },
-  handle: { alignSelf: 'center', height: 24, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  handle: {
+    alignSelf: 'center',
+    height: 24,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+  },
   indicator: { width: 40, height: 5, borderRadius: radii.pill },
 });

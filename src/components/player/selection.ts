@@ -1,8 +1,8 @@
 import type { TokenRange } from '@/src/components/subtitles/subtitleTypes';
-import type { Schemas } from '@/src/data/apiClient';
+import type { Cue } from '@/src/data/tracks';
 import type { TargetLanguage } from '@/src/utils/languages';
 
-export type Cue = Schemas['Cue'];
+export type { Cue };
 
 /** A whole sentence, which can span several cues. */
 export type SelectedSentence = {

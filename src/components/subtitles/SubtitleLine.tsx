@@ -54,7 +54,9 @@ export function SubtitleLine({
   const { colors } = useTheme();
   const highlightStyles = useHighlightStyles(lang);
 
-  const rubies = tokens.map((token) => (token.ruby?.length && isReadingShown?.(token) ? token.ruby : null));
+  const rubies = tokens.map((token) =>
+    token.ruby?.length && isReadingShown?.(token) ? token.ruby : null,
+  );
   const metrics = getLineMetrics(fontSize, lang, rubies.some(Boolean));
   const selectedStyle: TextStyle = { backgroundColor: colors.accent, color: colors.onAccent };
   const spaceStyle = { marginEnd: fontSize * SPACE_WIDTH_RATIO };
@@ -74,7 +76,9 @@ export function SubtitleLine({
     const pressableProps: PressableProps | undefined = onWordPress && {
       'aria-label': pieceText,
       accessibilityHint: category === null ? undefined : t(`player.highlights.${category}`),
-      accessibilityActions: onLongPress && [{ name: 'longpress', label: t('player.explainGrammar') }],
+      accessibilityActions: onLongPress && [
+        { name: 'longpress', label: t('player.explainGrammar') },
+      ],
       onAccessibilityAction: onLongPress,
       onPress: () => onWordPress(tokenIndex),
       onLongPress,
@@ -87,7 +91,9 @@ export function SubtitleLine({
         segments={rubies[tokenIndex] ?? plainSegments}
         lang={lang}
         metrics={metrics}
-        highlightStyle={isSelected ? selectedStyle : category ? highlightStyles[category] : undefined}
+        highlightStyle={
+          isSelected ? selectedStyle : category ? highlightStyles[category] : undefined
+        }
         pressableProps={pressableProps}
       />
     );

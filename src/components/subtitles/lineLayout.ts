@@ -1,4 +1,4 @@
-import { getBaseLanguage, getTextDirection, type TextDirection } from '@/src/utils/languages';
+import { getTextDirection, isUnspacedLanguage, type TextDirection } from '@/src/utils/languages';
 
 import type { SubtitleToken } from './subtitleTypes';
 
@@ -11,7 +11,6 @@ export type OppositeRun = { direction: TextDirection; pieces: Piece[] };
 /** Items that stay together when the line wraps. */
 export type Chunk = { items: (Piece | OppositeRun)[]; hasTrailingSpace: boolean };
 
-const UNSPACED_LANGUAGES = ['ja', 'th', 'zh'];
 const RTL_LETTER_PATTERN = /[\u05D0-\u05F2\u0620-\u064A\u066E-\u06D3\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const LETTER_PATTERN = /\p{L}/u;
 const OPENING_MARKS_PATTERN = /^[「『（(［【〈《“‘]+$/;
@@ -77,7 +76,7 @@ export function splitIntoChunks(
   tokens: readonly SubtitleToken[],
   lang: string,
 ): Chunk[] {
-  const isUnspaced = UNSPACED_LANGUAGES.includes(getBaseLanguage(lang));
+  const isUnspaced = isUnspacedLanguage(lang);
   const pieces = splitIntoPieces(text, tokens).flatMap(splitAtSeparators);
   const chunks: Chunk[] = [];
   let isAfterOpeningMark = false;

@@ -88,8 +88,11 @@ export function createPlayerController({ videoId, startMs }: PlayerOptions) {
   }
 
   function reload(): void {
-    lastReport = null;
-    store.setState(({ loadCount }) => ({ loadCount: loadCount + 1, isReady: false, failure: null }));
+    store.setState(({ loadCount }) => ({
+      loadCount: loadCount + 1,
+      isReady: false,
+      failure: null,
+    }));
   }
 
   function handleReady(): void {
@@ -166,6 +169,8 @@ export function createPlayerController({ videoId, startMs }: PlayerOptions) {
       return () => {
         clearTimeout(loadTimer);
         sendToPage = null;
+        lastReport = null;
+        store.setState({ isReady: false });
       };
     },
 

@@ -1,0 +1,90 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { components } from '@/src/data/generated/api';
+
+import { expect, type Learner } from './fixtures';
+import { API_URL } from './urls';
+
+const LONG_PRESS_MS = 900;
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getTargetLine(page: Page): Locator {
+  return page.getByTestId('target-line');
+}
+
+export function getWord(page: Page, word: string): Locator {
+  return getTargetLine(page).getByRole('button', { name: word, exact: true }).first();
+}
+
+/** The media element of the dev server's stand-in for the IFrame API. */
+export function getVideoElement(page: Page): Locator {
+  return page.frameLocator('iframe').locator('video');
+}
+
+export function getPositionMs(page: Page): Promise<number> {
+  return getVideoElement(page).evaluate((video: HTMLVideoElement) => video.currentTime * 1000);
+}
+
+/** Returns the id of a new video that behaves like `videoId`, for a test that changes shared rows. */
+export async function copyVideo(page: Page, videoId: string): Promise<string> {
+  const response = await page.request.post(`${API_URL}/dev/videos/${videoId}/copies`, {
+    failOnStatusCode: true,
+  });
+  return response.json();
+}
+
+/** Opens the Player with the video paused, as a browser that blocks autoplay would leave it. */
+export async function openVideo(page: Page, videoId: string, startMs = 0): Promise<void> {
+  await page.addInitScript(() => {
+    if (window === window.top) return;
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = async () => {
+      HTMLMediaElement.prototype.play = play;
+      throw new DOMException('Autoplay is blocked.', 'NotAllowedError');
+    };
+  });
+  await page.goto(`/video/${videoId}?startMs=${startMs}`);
+  await expect(page.getByTestId('play-button')).toBeEnabled();
+}
+
+/** Opens the Player, paused at the start of the cue at `cueIndex`. */
+export async function openLine(
+  page: Page,
+  { api }: Learner,
+  videoId: string,
+  cueIndex = 0,
+  targetLang = videoId.split('-')[1] ?? 'es',
+): Promise<void> {
+  const cues = await fetchCues(api, videoId, targetLang);
+  await openVideo(page, videoId, cues[cueIndex]?.startMs);
+  await expect(getTargetLine(page)).toBeVisible();
+}
+
+/** Waits until the server has the captions of `videoId`, and returns its target cues. */
+export async function fetchCues(api: Learner['api'], videoId: string, targetLang = 'es') {
+  let cues: components['schemas']['TrackCue'][] = [];
+  await expect(async () => {
+    const params = { targetLang, nativeLang: 'en' };
+    const response = await api.get(`/videos/${videoId}/tracks`, { params });
+    const tracks: components['schemas']['VideoTracks'] = await response.json();
+    cues = tracks.target?.cues ?? [];
+    expect(cues).not.toHaveLength(0);
+  }).toPass();
+  return cues;
+}
+
+export async function tapWord(page: Page, word: string): Promise<void> {
+  await getWord(page, word).click();
+}
+
+export async function longPressWord(page: Page, word: string): Promise<void> {
+  await getWord(page, word).click({ delay: LONG_PRESS_MS });
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

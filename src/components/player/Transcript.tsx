@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Cue } from '@/src/data/tracks';
+import type { LineController } from '@/src/services/player/lineController';
+import { useLineState } from '@/src/services/player/useLines';
+import { spacing } from '@/src/theme';
+
+import { HintButton } from './HintButton';
+import { getNativeText, type Lesson } from './lesson';
+import { TranscriptRow } from './TranscriptRow';
+import { useWordMarks } from './useWordMarks';
+
+/** A longer move is a seek, and scrolling through it would only render rows that nobody reads. */
+const MAX_ANIMATED_ROW_COUNT = 3;
+
+type Props = {
+  lesson: Lesson;
+  lines: LineController;
+  isNativeHidden: boolean;
+  header: ReactElement;
+  onLongPress?: (cue: Cue) => void;
+};
+
+type FollowingRowProps = Omit<ComponentProps<typeof TranscriptRow>, 'isCurrent'> & {
+  lines: LineController;
+};
+
+/** Each row subscribes by itself, so a change of line renders two rows and not the list. */
+function FollowingRow({ lines, ...rowProps }: FollowingRowProps) {
+  const isCurrent = useLineState(lines, (state) => state.cueIndex === rowProps.cue.index);
+  return <TranscriptRow {...rowProps} isCurrent={isCurrent} />;
+}
+
+/** All lines of the video. It follows playback until the learner scrolls. */
+export function Transcript({ lesson, lines, isNativeHidden, header, onLongPress }: Props) {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const { getHighlight } = useWordMarks(lesson.lang);
+  const listRef = useRef<FlashListRef<Cue>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isFollowing, setIsFollowing] = useState(true);
+
+  useEffect(() => {
+    if (!isLoaded || !isFollowing) return;
+    function scrollToLine(index: number, isNearby: boolean): void {
+      const animated = isNearby && !isMotionReduced;
+      if (index <= 0) listRef.current?.scrollToOffset({ offset: 0, animated });
+      else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+    }
+    scrollToLine(lines.store.getState().cueIndex, false);
+    return lines.store.subscribe(({ cueIndex }, previous) => {
+      const distance = Math.abs(cueIndex - previous.cueIndex);
+      if (distance > 0) scrollToLine(cueIndex, distance <= MAX_ANIMATED_ROW_COUNT);
+    });
+  }, [lines, isLoaded, isFollowing, isMotionReduced, isNativeHidden]);
+
+  const stopFollowing = () => setIsFollowing(false);
+
+  function playLine(cue: Cue): void {
+    lines.playLine(cue.index);
+    setIsFollowing(true);
+  }
+
+  return (
+    <View
+      testID="transcript"
+      style={styles.fill}
+      {...Platform.select({ web: { onWheel: stopFollowing } })}
+    >
+      <FlashList
+        ref={listRef}
+        data={lesson.cues}
+        keyExtractor={(cue) => String(cue.index)}
+        renderItem={({ item: cue }) => (
+          <FollowingRow
+            lines={lines}
+            cue={cue}
+            lang={lesson.lang}
+            nativeText={isNativeHidden ? null : getNativeText(lesson, [cue])}
+            nativeLang={lesson.nativeLang}
+            getHighlight={getHighlight}
+            onPress={() => playLine(cue)}
+            onLongPress={onLongPress && (() => onLongPress(cue))}
+          />
+        )}
+        ListHeaderComponent={header}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        onLoad={() => setIsLoaded(true)}
+        onScrollBeginDrag={stopFollowing}
+      />
+      {!isFollowing && (
+        <View style={styles.returnButton}>
+          <HintButton
+            icon="locate"
+            label={t('player.transcript.return')}
+            onPress={() => setIsFollowing(true)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingVertical: spacing.xs },
+  returnButton: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+});
