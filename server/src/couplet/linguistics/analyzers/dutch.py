@@ -1,21 +1,25 @@
 """Dutch words."""
 
-from couplet.linguistics.analyzers.candidates import VERB_TAGS
+import re
+from dataclasses import replace
+from functools import partial
+
+from couplet.linguistics.analyzers.candidates import VERB_TAGS, Candidate
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
 from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
-_PARTICLES = """aan achter af bekend bezig bij binnen buiten deel dicht door goed in klaar kwijt
-    langs los mee mis na neer om onder op open over plaats rond samen schoon stil tegen terecht
+_PARTICLES = """aan achter af bekend bezig bij binnen buiten deel dicht door gelijk goed in klaar kwijt
+    langs los mee gebruik vorm mis na neer om onder op open over plaats rond samen schoon stil tegen terecht
     terug thuis toe uit vast voor voort vooruit vrij weg"""
 _SYNTAX = Syntax(
     lang="nl",
     closed_words={
         "determiner": """de het een deze die dit dat mijn jouw uw haar ons,onze>ons hun geen zo'n
             elk,elke>elk ieder,iedere>ieder alle je?""",
-        "preverbal_pronoun": "ik jij hij zij ze wij we men",
+        "preverbal_pronoun": "ik jij hij zij ze wij we men het?",
         "pronoun": """je u jullie me mij jou hem haar ons hen zich het dit dat die wat wie iets
             niets alles iemand niemand iedereen elkaar""",
         "preposition": """van in op aan met voor naar bij uit over door om tot tegen onder tussen
@@ -23,22 +27,26 @@ _SYNTAX = Syntax(
         "infinitive_marker": "te",
         "conjunction": "en of maar want dat als omdat toen terwijl dan hoewel",
         "adverb": """niet ook nog al wel nu hier daar er zo toch altijd nooit vaak heel erg waar hoe
-            waarom misschien even eens alleen meer af mee toe terug te? graag eerst""",
-        "noun": "haar?",
+            waarom misschien even eens alleen meer af mee toe terug te? graag eerst zelfs vervolgens steeds soms weer veel pas
+            eveneens""",
+        "noun": "haar? weer?",
+        "adjective": "ander,andere>ander eerste laatste nodig",
+        "infinitive": "hebben weten",
         "number": "één twee drie vier vijf zes zeven acht negen tien twintig honderd duizend",
         "interjection": "ja nee hallo hoi bedankt",
-        "finite": "is,ben,bent,was,waren>zijn",
+        "finite": "is,ben,bent,was,waren>zijn kan>kunnen wil>willen",
     },
-    extra_analyses={"determiner": "zijn", "adverb": "weer weg"},
+    extra_analyses={"determiner": "zijn", "adverb": "weg"},
     verb_roles={"hebben": "auxiliary", "zijn": "copula", "worden": "copula"}
     | dict.fromkeys(["kunnen", "zullen", "willen", "moeten", "mogen", "laten"], "modal"),
     transitions={
         "noun": {"infinitive": 1.5, "participle": 1.5, "adjective": 0.6},
         "preposition": {"infinitive": 0.1, "finite": 0.05},
-        "determiner": {"adjective": 3},
+        "determiner": {"adjective": 3, "participle": 1},
         "adjective": {"noun": 3, "finite": 0.4},
         "infinitive": {"finite": 0.5},
-        "participle": {"finite": 1, "infinitive": 2},
+        "participle": {"finite": 1, "infinitive": 2, "noun": 1.5},
+        "finite": {"preverbal_pronoun": 5},
         "auxiliary": {"participle": 5},
         "modal": {"noun": 0.6},
     },
@@ -55,22 +63,25 @@ _INFLECTION = Inflection(
             "ven": "ft",
             "zen": "st",
             "(?<=[^aeiou])ten": "tend tende",
+            "en": "end ende",
             "(?<=[aeiou]{2})n|(?<=ij)n": "t nde",
             "(?<=[aeiou]i)en": "t de",
         }
     ),
+    paradigm_share=1.5,
     verb_relatives=SuffixRules(
         {
-            "t?": "en t",
+            "(?:(?<=[aeiou][eiu][^aeiou])|(?<=[^aeiou]{2})|(?<=[eo]ei|aai|ooi))t?": "en",
+            "": "t",
             f"{_LONG_VOWEL}([^aeiou])t?": r"\1\2en",
             "(?<![aeiou])([aeiou])([^aeiou])": r"\1\2\2en",
             "ende?": "en",
-            "(?<=[dt])e": "",
-            "aat": "aan",
+            "(?<=..[dt])e": "",
+            "(?<=[gt])aat": "aan",
         }
     ),
     verb_tags={
-        "participle": "(?:.*ge|be|ver|ont|her|er).{2,}(?:[dt]|en)|.*ende?",
+        "participle": "(?:.*ge|be|ver|ont|her|er).{2,}(?:[dt]e?|en)|.*ende?",
         "finite": "(?!.*ge.{3}|.*ende?$).*",
     },
     singulars=SuffixRules(
@@ -99,8 +110,14 @@ _INFLECTION = Inflection(
     adverb_pattern="(?:daar|hier|waar|er)(?:aan|bij|door|in|mee|na|om|op|over|uit|van|voor)",
     participle_adjective_share=0.1,
     has_compounds=True,
+    infinitive_share=1.5,
     is_infinitive_finite=True,
 )
+# An adjective of origin is capitalized like a name.
+_ADJECTIVE_OF_ORIGIN = re.compile("[A-Z].{2,}(?:se|sche)")
+_FEMININE_AGENT = re.compile(".{3,}[glprk]sters?")
+_STEM_INFINITIVES = SuffixRules({"(?<!t)": "en", f"{_LONG_VOWEL}([^aeiout])": r"\1\2en"})
+_BARE_STEM_WEIGHT = 0.1
 _TAGS_AFTER_PARTICLE = VERB_TAGS | {"infinitive_marker", "preposition", "conjunction"}
 
 
@@ -108,8 +125,24 @@ def create_analyzer() -> Analyzer:
     """Load the Dutch analyzer."""
     lexicon = Lexicon("nl")
     return SeparableVerbAnalyzer(
-        tagger=Tagger(_SYNTAX, Morphology(lexicon, _INFLECTION).find_candidates),
+        tagger=Tagger(_SYNTAX, partial(_find_candidates, Morphology(lexicon, _INFLECTION))),
         particles=frozenset(_PARTICLES.split()),
         is_verb=lambda lemma: lexicon.get_lemma(lemma) == lemma,
         is_particle_position=lambda next_word: next_word.tag in _TAGS_AFTER_PARTICLE,
     )
+
+
+def _find_candidates(morphology: Morphology, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
+    if is_capital_distinctive and _ADJECTIVE_OF_ORIGIN.fullmatch(spelling):
+        base = re.sub("(?<=[^aeiou]e)se$", "ese", spelling)
+        return [Candidate(base.removesuffix("e"), "adjective")]
+    form = spelling.lower()
+    if _FEMININE_AGENT.fullmatch(form):
+        return [Candidate(form.removesuffix("s"), "noun")]
+    # The bare stem is a verb only next to ik or je, or in an imperative.
+    return [
+        replace(candidate, weight=candidate.weight * _BARE_STEM_WEIGHT)
+        if candidate.tag == "finite" and candidate.lemma in _STEM_INFINITIVES.apply(form)
+        else candidate
+        for candidate in morphology.find_candidates(spelling, is_capital_distinctive)
+    ]

@@ -7,10 +7,12 @@ from couplet.linguistics.analyzers.candidates import Candidate
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.tokens import Analyzer
 
 _SYNTAX = Syntax(
     lang="en",
+    word_pattern=compile_hyphen_splitting_pattern(r"\p{L}|re|co|ex|non|anti|pre|post|semi|mid"),
     closed_words={
         "determiner": """the a an>a my your his her its our their every each no some any another
             this these those that?""",
@@ -28,7 +30,9 @@ _SYNTAX = Syntax(
             how why again ever soon maybe more most up out""",
         "number": """one two three four five six seven eight nine ten eleven twelve twenty thirty
             forty fifty hundred thousand million""",
+        "adjective": "better,best>good worse,worst>bad",
         "interjection": "yes yeah oh hello hi hey okay ok thanks please wow",
+        "participle": "gone>go been>be done>do",
         "finite": """am,is,are,was,were,isn't,aren't,wasn't,weren't,ain't>be has>have
             hasn't,haven't,hadn't>have does,did,don't,doesn't,didn't>do can't,cannot>can
             won't>will could,couldn't>could would,wouldn't>would should,shouldn't>should shall
@@ -42,19 +46,20 @@ _SYNTAX = Syntax(
     transitions={
         "noun": {"noun": 1, "adjective": 0.3},
         "name": {"noun": 1},
-        "preposition": {"infinitive": 0.02, "gerund": 2},
-        "determiner": {"infinitive": 0.01},
+        "preposition": {"infinitive": 0.02, "gerund": 3},
+        "determiner": {"infinitive": 0.01, "participle": 0.5, "gerund": 0.05},
+        "participle": {"noun": 1},
         "adjective": {"noun": 3, "finite": 0.2, "gerund": 0.3, "infinitive": 0.1},
-        "copula": {"infinitive": 0.05},
+        "copula": {"infinitive": 0.05, "adjective": 6},
         "auxiliary": {"infinitive": 0.05},
     },
 )
 _IRREGULAR_PAST_TENSES = {
-    "ought": "ink ight ing uy",
+    "ought": "ink ight",
     "ound": "ind",
     "eft": "eave",
     "elt": "eel",
-    "ell": "all",
+    "^fell": "fall",
     "o(se|ke|re|ve)": r"i\1 ea\1",
     "oke": "eak",
     "(?<=[bl])it": "ite ight",
@@ -63,8 +68,7 @@ _IRREGULAR_PAST_TENSES = {
 _INFLECTION = Inflection(
     verb_probes=SuffixRules({"e?": "ing ed", "(?<=[ey])": "ing", "([^aeiouwy])": r"\1\1ing"}),
     verb_relatives=SuffixRules(
-        {"s": "", "es|ed|ing": " e", "ie[sd]": "y", r"(.)\1(?:ed|ing)": r"\1"}
-        | _IRREGULAR_PAST_TENSES
+        {"s": "", "es|ed|ing": " e", "ie[sd]": "y", r"(.)\1(?:ed|ing)": r"\1"} | _IRREGULAR_PAST_TENSES
     ),
     verb_tags={
         "gerund": ".*ing",
@@ -74,11 +78,17 @@ _INFLECTION = Inflection(
     singulars=SuffixRules({"(?<!s)s": "", "(?<=[sxho])es": "", "ies": "y", "ves": "f fe"}),
     plurals=SuffixRules({"(?<!s)": "s", "(?<=[sxh])": "es"}),
     adjective_bases=SuffixRules(),
-    adjective_probes=SuffixRules({"(?<!ing)": "ly ness", "y": "ily iness", "e?": "est"}),
+    adjective_probes=SuffixRules({"": "ly ness", "y": "ily iness", "e?": "est", "([dgnt])": r"\1\1est"}),
     adjective_pattern=".{3,}(?:ous|ful|less|ive|[ai]ble|ical|ic|ish)",
     adverb_pattern=".{2,}(?:[^iplb]|[au]l|[ai]b|[srdkp]i)ly",
-    participle_adjective_share=0.1,
+    participle_adjective_share=0.05,
+    infinitive_share=0,
     is_infinitive_finite=True,
+)
+# The participles of verbs of feeling are mostly adjectives with entries of their own.
+_PARTICIPIAL_ADJECTIVE = re.compile(
+    "(?:amaz|annoy|bor|charm|concern|confus|depress|disappoint|embarrass|excit|exhaust|fascinat"
+    "|frighten|frustrat|interest|pleas|relax|satisfy?i?|scar|shock|surpris|tir|worri)(?:ed|ing)"
 )
 # English capitalizes these common words, which have levels unlike names.
 _CAPITALIZED_COMMON_WORD = re.compile(
@@ -93,11 +103,13 @@ def create_analyzer() -> Analyzer:
     return Tagger(_SYNTAX, partial(_find_candidates, morphology)).analyze
 
 
-def _find_candidates(
-    morphology: Morphology, spelling: str, is_capital_distinctive: bool
-) -> list[Candidate]:
+def _find_candidates(morphology: Morphology, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
     spelling = re.sub("(?i)'(?:s|ll|d|ve|re)$", "", spelling)
     if match := _CAPITALIZED_COMMON_WORD.fullmatch(spelling):
         if is_capital_distinctive:
             return [Candidate(match["lemma"], "noun"), Candidate(match["lemma"], "adjective")]
+    if _PARTICIPIAL_ADJECTIVE.fullmatch(spelling.lower()):
+        candidates = morphology.find_common_candidates(spelling.lower())
+        weight = 3 * sum(candidate.weight for candidate in candidates)
+        return [*candidates, Candidate(spelling.lower(), "adjective", weight)]
     return morphology.find_candidates(spelling, is_capital_distinctive)

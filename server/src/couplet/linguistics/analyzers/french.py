@@ -26,7 +26,7 @@ _SYNTAX = Syntax(
             quelque,quelques>quelque plusieurs aucun,aucune>aucun quel,quelle,quels,quelles>quel""",
         "preverbal_pronoun": """je,j'>je tu il elle on nous vous ils elles me,m'>me te,t'>te
             se,s'>se c'>ce qui y lui en? le? la? les? l'>le? leur? ça cela""",
-        "pronoun": """moi toi eux ceci rien quoi dont celui celle ceux celles quelqu'un t-il>il
+        "pronoun": """moi toi eux ce? ceci rien quoi dont celui celle ceux celles quelqu'un t-il>il
             t-elle>elle t-on>on tout,toute,tous,toutes>tout""",
         "particle": "ne,n'>ne",
         "preposition": """de,d'>de à en dans par pour sur sous avec sans chez vers depuis
@@ -35,8 +35,9 @@ _SYNTAX = Syntax(
             lorsque,lorsqu'>lorsque puisque,puisqu'>puisque quoique,quoiqu'>quoique""",
         "adverb": """pas plus moins très trop bien aussi déjà encore toujours jamais souvent ici là
             alors puis ensuite ainsi beaucoup peu assez aujourd'hui hier demain non oui même
-            maintenant pourquoi comment mieux""",
+            maintenant peut-être pourquoi comment mieux""",
         "noun": "pas?",
+        "adjective": "première,premières>premier dernière,dernières>dernier",
         "number": "deux trois quatre cinq six sept huit dix onze douze vingt trente cent mille",
         "interjection": "merci bonjour bonsoir salut voilà",
         "finite": "est,es,suis>être a,as,ai>avoir",
@@ -49,20 +50,21 @@ _SYNTAX = Syntax(
     verb_roles={"avoir": "auxiliary", "être": "copula"}
     | dict.fromkeys(["pouvoir", "devoir", "vouloir", "aller", "falloir"], "modal"),
     transitions={
-        "noun": {"adjective": 3, "participle": 2},
+        "noun": {"adjective": 3, "participle": 1.5},
+        "clause_start": {"participle": 1.5},
         "particle": {"finite": 6, "preverbal_pronoun": 6, "noun": 0.01, "determiner": 0.05},
         "copula": {"participle": 8},
-        "adjective": {"noun": 1},
-        "determiner": {"adjective": 0.8},
+        "adjective": {"noun": 1.5, "adjective": 0.5, "finite": 0.5},
+        "determiner": {"adjective": 1.2},
     },
 )
 _INFLECTION = Inflection(
     verb_probes=SuffixRules(
         {
-            "er": "er ait aient ez era",
-            "ir": "ir ira irent issait ait",
+            "er": "ait aient ez era é",
+            "ir": "ira irent issait ait",
             "oir": "ait ez",
-            "re": "re ra rait ront ait",
+            "re": "ra rait ront ait",
             "faire": "faisait",
             "être": "était",
         }
@@ -70,10 +72,15 @@ _INFLECTION = Inflection(
     verb_relatives=SuffixRules(
         {
             "es?|ent|ai[st]|ée?s?|a|ant|i?ons": "er",
+            "issent": "ir",
             "è(.)es?": r"é\1er e\1er",
             "è(..)es?": r"é\1er",
             "ie?s?|it": "ir ire re",
-            "[uû]e?s?": "re ir oir evoir aître ire",
+            "(?<=..)ue?s?": "re ir oir evoir aître",
+            "^d[uû]e?s?": "devoir",
+            "^vue?s?": "voir",
+            "^lue?s?": "lire",
+            "es?": "ent",
             "ite?s?": "ire",
             "erte?s?": "rir",
             "inte?s?": "indre",
@@ -85,7 +92,7 @@ _INFLECTION = Inflection(
     ),
     verb_tags={
         "participle": ".*(?:é|(?<!a)i|[uû]|(?:[^a]|fa|tra)it|ert|int|mis|pris|mort)e?s?",
-        "finite": ".*(?:[^t]i[est]s?|[^éiut]es?)",
+        "finite": ".*(?:i[est]s?|[^éiut]es?)",
         "gerund": ".*ant",
     },
     singulars=SuffixRules({"(?<!s)s|(?<=[ae]u)x": "", "aux": "al"}),
@@ -102,10 +109,17 @@ _INFLECTION = Inflection(
         }
     ),
     adjective_probes=SuffixRules(
-        {"(?<=[^e])": "ement", "(?<=[eéi])": "ment", "er": "èrement", "([ae])nt": r"\1mment"}
+        {
+            "(?<=[^e])": "ement",
+            "([lnt])": r"\1\1ement",
+            "(?<=[éi])|(?<=ide|ple|ile|ste|ème)": "ment",
+            "er": "èrement",
+            "([ae])nt": r"\1mment",
+        }
     ),
-    adjective_pattern=".{3,}(?:al|el|if|eux|ique|ble|aire|ien|ais|ois|ain|ant)",
+    adjective_pattern=".{3,}(?:ième|al|el|if|eux|ique|ble|aire|ien|ais|ois|ain|ant)",
     adverb_pattern=".{2,}(?:[ae]m|[aeu]le|lle|que|ive|use|ère|ble|aine|ai|olu|nte|cte|ile)ment",
+    has_feminine_nouns=True,
     participle_adjective_share=0.2,
 )
 

@@ -2,11 +2,12 @@
 
 import re
 
-from couplet.linguistics.analyzers.candidates import Candidate
+from couplet.linguistics.analyzers.candidates import Candidate, Tag
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.morphology import SuffixRules
 from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.tokens import Analyzer
 
 _PARTICLES = """ab an auf aus bei bereit dabei dar dazu durch ein entgegen fern fest fort frei heim
@@ -22,6 +23,7 @@ _DECLINED_DETERMINERS = " ".join(
 )
 _SYNTAX = Syntax(
     lang="de",
+    word_pattern=compile_hyphen_splitting_pattern(),
     closed_words={
         "determiner": f"""der die das den dem des ein kein mein dein sein ihr unser euer am im ins
             zum zur vom beim {_DECLINED_DETERMINERS}""",
@@ -63,22 +65,34 @@ _VERB_RELATIVES = SuffixRules(
 )
 _ADJECTIVE_ENDING = re.compile("e[mnrs]?$")
 _PARTICIPLE = re.compile("(?:.*ge|be|ver|er|ent|zer|über|unter).{2,}(?:t|en)|.+iert|.+[elr]nd")
+_CAPITALIZED_ADJECTIVE = re.compile("(.{3,}(?:isch|lich))e[mnrs]?")
 _MIN_COMPOUND_PART_LENGTH = 3
+_MIN_LIKELY_WEIGHT = 0.2
 
 
 class _GermanMorphology:
     def __init__(self) -> None:
         self._lexicon = Lexicon("de")
+        self._english_lexicon = Lexicon("en")
 
     def find_candidates(self, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
+        spelling = spelling.removesuffix("'s")
         form = spelling.lower()
-        if spelling[0].islower():
-            return self._find_lowercase_candidates(form) or [self._find_noun(form.capitalize())]
-        is_shouted = spelling.isupper() and not is_capital_distinctive
-        noun = self._find_noun(form.capitalize() if is_shouted else spelling)
         if is_capital_distinctive:
+            noun = self._find_noun(spelling)
+            adjective = _CAPITALIZED_ADJECTIVE.fullmatch(form)
+            return [noun, Candidate(adjective[1], "adjective", 0.05)] if adjective else [noun]
+        noun = self._find_noun(spelling if spelling.istitle() else form.capitalize())
+        others = [*self._find_adjectives(form), *self._find_verbs(form)]
+        if spelling.islower() and noun.tag == "name":
+            return others or [Candidate(form, "unknown")]
+        if not others:
             return [noun]
-        return [noun, *self._find_lowercase_candidates(form)]
+        # Automatic captions are often all lowercase, so a form that no verb explains is a noun.
+        max_weight = max(other.weight for other in others)
+        if spelling.islower() and max_weight > _MIN_LIKELY_WEIGHT and self._lexicon.get_lemma(form):
+            return others
+        return [noun, *others]
 
     def is_verb(self, lemma: str) -> bool:
         probes = _VERB_PROBES.apply(lemma)
@@ -86,51 +100,61 @@ class _GermanMorphology:
 
     def _find_noun(self, spelling: str) -> Candidate:
         lemma = self._lexicon.get_lemma(spelling)
+        if lemma and self._is_international_name(lemma):
+            return Candidate(lemma, "name", 0.3)
         if lemma and lemma[0].isupper():
             return Candidate(lemma, "noun", 0.3 if lemma == spelling else 0.1)
         if lemma or self._lexicon.get_lemma(spelling.lower()):
             return Candidate(spelling, "noun", 0.01)
         for index in range(_MIN_COMPOUND_PART_LENGTH, len(spelling) - _MIN_COMPOUND_PART_LENGTH):
-            head, tail = spelling[:index], spelling[index:].capitalize()
-            tail_lemma = self._lexicon.get_lemma(tail)
+            head = spelling[:index]
+            tail_lemma = self._lexicon.get_lemma(spelling[index:].capitalize())
             if tail_lemma and tail_lemma[0].isupper() and self._lexicon.get_frequency(tail_lemma):
-                return Candidate(head + (tail_lemma if "-" in head[-1] else tail_lemma.lower()), "noun")
+                tail = tail_lemma if head.endswith("-") else tail_lemma.lower()
+                return Candidate(head + tail, "noun", 0.3)
         return Candidate(spelling, "name", 0.1)
 
-    def _find_lowercase_candidates(self, form: str) -> list[Candidate]:
-        listed_lemma = self._lexicon.get_lemma(form)
-        if not listed_lemma and self._lexicon.get_lemma(form.capitalize()):
-            is_noun = not _PARTICIPLE.fullmatch(_ADJECTIVE_ENDING.sub("", form))
-            if is_noun and not self._lexicon.get_lemma(_ADJECTIVE_ENDING.sub("", form)):
-                return []
-        lemma = listed_lemma or self._lexicon.guess_lemma(form)
+    def _is_international_name(self, lemma: str) -> bool:
+        """Return whether English capitalizes `lemma` too and uses it about as often."""
+        if not lemma[0].isupper() or self._english_lexicon.get_lemma(lemma) != lemma:
+            return False
+        # German nouns are English surnames too, but those are far rarer in English.
+        english_frequency = self._english_lexicon.get_frequency(lemma)
+        is_shared = english_frequency > 0.02 * self._lexicon.get_frequency(lemma)
+        has_english_plural = self._english_lexicon.get_frequency(f"{lemma}s") > 0
+        return is_shared and not has_english_plural
+
+    def _find_adjectives(self, form: str) -> list[Candidate]:
         stem = _ADJECTIVE_ENDING.sub("", form)
-        is_declined_participle = stem != form and bool(_PARTICIPLE.fullmatch(stem))
-        verb = self._find_verb(form, lemma)
-        candidates = []
-        if is_declined_participle:
-            candidates.append(Candidate(stem, "adjective", 0.5))
-        elif not self.is_verb(lemma):
-            base = lemma if lemma.islower() else stem
-            candidates.append(Candidate(base, "adjective"))
-        if verb:
-            is_participle = bool(_PARTICIPLE.fullmatch(form))
-            weight = 1.0 if verb == lemma else self._weigh_unlisted_verb(form, verb, is_participle)
-            candidates.append(Candidate(verb, "finite", weight))
-            if verb == form or is_participle:
-                candidates.append(Candidate(verb, "infinitive" if verb == form else "participle", weight))
-        return candidates
+        if stem != form and _PARTICIPLE.fullmatch(stem):
+            return [Candidate(stem, "adjective", 0.5)]
+        lemma = self._lexicon.get_lemma(form)
+        if lemma and lemma.islower():
+            return [] if self.is_verb(lemma) else [Candidate(lemma, "adjective")]
+        if self._lexicon.get_lemma(stem) == stem:
+            return [Candidate(stem, "adjective", _MIN_LIKELY_WEIGHT)]
+        lemma = self._lexicon.guess_lemma(form)
+        return [Candidate(lemma, "adjective", 0.05)] if lemma.islower() else []
 
-    def _find_verb(self, form: str, listed_lemma: str) -> str | None:
+    def _find_verbs(self, form: str) -> list[Candidate]:
+        listed_lemma = self._lexicon.get_lemma(form) or self._lexicon.guess_lemma(form)
         if self.is_verb(listed_lemma) and self._lexicon.get_frequency(listed_lemma):
-            return listed_lemma
-        verbs = filter(self.is_verb, [listed_lemma, *_VERB_RELATIVES.apply(form)])
-        return max(verbs, key=self._lexicon.get_frequency, default=None)
-
-    def _weigh_unlisted_verb(self, form: str, verb: str, is_participle: bool) -> float:
-        verb_frequency = self._lexicon.get_frequency(verb) + UNLISTED_FREQUENCY
-        ratio = verb_frequency / (self._lexicon.get_frequency(form) + UNLISTED_FREQUENCY)
-        return ratio * 8 if is_participle else min(ratio, 1) * 0.3
+            verb = listed_lemma
+        else:
+            verbs = filter(self.is_verb, [listed_lemma, *_VERB_RELATIVES.apply(form)])
+            verb = max(verbs, key=self._lexicon.get_frequency, default="")
+        if not verb:
+            return []
+        verb_frequency, form_frequency = (
+            self._lexicon.get_frequency(item) + UNLISTED_FREQUENCY for item in (verb, form)
+        )
+        ratio = verb_frequency / form_frequency
+        if _PARTICIPLE.fullmatch(form) and verb != form:
+            weight = min(24 * ratio, 1) if verb == listed_lemma else 8 * ratio
+            return [Candidate(verb, "finite", weight), Candidate(verb, "participle", weight)]
+        weight = min(2 * ratio, 1) if verb == listed_lemma else 0.3 * min(ratio, 1)
+        tags: list[Tag] = ["finite", "infinitive"] if verb == form else ["finite"]
+        return [Candidate(verb, tag, weight) for tag in tags]
 
 
 def create_analyzer() -> Analyzer:

@@ -23,9 +23,9 @@ _SYNTAX = Syntax(
             suo,sua,suoi,sue>suo nostro,nostra,nostri,nostre>nostro loro
             vostro,vostra,vostri,vostre>vostro nessun,nessuna,nessun'>nessuno
             alcuni,alcune>alcuno molta,molti,molte>molto""",
-        "preverbal_pronoun": """io tu mi,m'>mi ti,t'>ti si,s'>si ci,c'>ci vi,v'>vi ne,n'>ne chi
+        "preverbal_pronoun": """io tu mi,m'>mi ti,t'>ti si,s'>si ci,c'>ci vi,v'>vi ne,n'>ne chi che lui lei noi voi
             lo? la? le? gli? l'>lo? li egli""",
-        "pronoun": """lui lei noi voi me te sé ciò che cui niente nulla qualcosa qualcuno nessuno
+        "pronoun": """lui lei loro noi voi me te sé ciò che cui niente nulla qualcosa qualcuno nessuno
             tutto,tutta,tutti,tutte,tutt'>tutto quello,quelli>quello cos'>cosa""",
         "preposition": "di,d'>di a,ad>a da in con su per tra fra senza,senz'>senza",
         "conjunction": """e,ed>e o ma che se perché quando,quand'>quando come,com'>come mentre né
@@ -33,11 +33,14 @@ _SYNTAX = Syntax(
         "adverb": """non sì no molto più meno già anche,anch'>anche sempre mai qui qua lì là oggi
             ieri domani poi allora così quasi ancora forse però quindi invece spesso po'""",
         "number": "due tre quattro cinque sei sette otto nove dieci trenta cento mille",
+        "adjective": """altra,altri,altre,altr'>altro stessa,stessi,stesse>stesso primi,prime>primo
+            ultima,ultimi,ultime>ultimo maggior,maggiore,maggiori>maggiore gran>grande""",
         "interjection": "grazie ciao arrivederci buongiorno",
         "finite": "è,e',sei,sono>essere",
     },
     extra_analyses={
         "adverb": "bene male solo ora prima proprio subito fa?",
+        "adjective": "prima>primo seconda>secondo",
         "preposition": "verso secondo dopo",
         "participle": "stato,stata,stati,state>essere",
     },
@@ -46,8 +49,8 @@ _SYNTAX = Syntax(
     transitions={
         "noun": {"adjective": 3, "participle": 2},
         "copula": {"participle": 8},
-        "adjective": {"noun": 1},
-        "determiner": {"adjective": 0.8},
+        "adjective": {"noun": 1.5, "adjective": 0.5, "finite": 0.5},
+        "determiner": {"adjective": 1.2},
     },
 )
 _PRONOUNS = "(?:[mtscv]e|glie)?(?:[mtscv]i|l[oaie]|gli|ne)"
@@ -78,17 +81,20 @@ _PARTICIPLE_STEMS = "|".join(ending[:-1] for ending in _IRREGULAR_PARTICIPLES)
 _INFLECTION = Inflection(
     verb_probes=SuffixRules(
         {
-            "([aei])re": r"\1re \1va \1vano \1ndo",
+            "([aei])re": r"\1va \1vano \1ndo",
             "ire": "endo",
-            "(fa|di|du)r?re": r"\1re \1ceva \1cendo",
-            "orre": "orre oneva",
-            "arre": "arre aeva",
+            "are": "ò",
+            "(fa|di|du)r?re": r"\1ceva \1cendo",
+            "orre": "oneva",
+            "arre": "aeva",
         }
     ),
     verb_relatives=SuffixRules(
         {
             "h?[oaie]": "are ere ire",
             "i": "iare",
+            "a": "ano",
+            "e": "ono",
             "at[oaie]": "are",
             "it[oaie]": "ire",
             "i?ut[oaie]": "ere ire",
@@ -103,14 +109,15 @@ _INFLECTION = Inflection(
         "infinitive": f".*[aei]r(?:{_PRONOUNS})?",
         "gerund": ".*[ae]ndo",
     },
-    singulars=SuffixRules({"(?<![cg])i|(?<=[cg])h?i": "o e io a", "h?e": "a"}),
+    singulars=SuffixRules({"(?<![cg])i|(?<=[cg])h?i": "o e io", "h?e": "a"}),
     plurals=SuffixRules({"i?o|e": "i", "a": "e", "(?<=[cg])a": "he", "(?<=[cg])o": "hi"}),
     adjective_bases=SuffixRules({"h?issim[oaie]": "o e", "a": "o", "trice": "tore"}),
     adjective_probes=SuffixRules({"o": "amente issimo", "e": "emente issimo", "(?<=[lr])e": "mente"}),
     adjective_pattern=".{3,}(?:os|ic|iv|ari|an)o|.{3,}(?:ale|bile|nte)",
     adverb_pattern=".{4,}mente",
-    participle_adjective_share=0.3,
-    enclitics=SuffixRules({_PRONOUNS: " e re", r"([mtcl])\1[ioae]": ""}),
+    has_feminine_nouns=True,
+    participle_adjective_share=0.2,
+    enclitics=SuffixRules({_PRONOUNS: " e", r"(?<=[ai])([mtcl])\1[ioae]": ""}),
 )
 
 

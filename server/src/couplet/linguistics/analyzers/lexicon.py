@@ -1,6 +1,8 @@
 """Simplemma's table of forms and wordfreq's frequencies for one language."""
 
+from collections import defaultdict
 from functools import lru_cache
+from itertools import islice
 
 from simplemma.strategies import DefaultStrategy, StreamDictionaryFactory
 
@@ -12,6 +14,8 @@ from couplet.linguistics.normalization import normalize_key
 UNLISTED_FREQUENCY = 2e-7
 
 _LEMMA_CACHE_SIZE = 4096
+_MIN_COMMON_FREQUENCY = 1e-5
+_SUMMED_FORM_COUNT = 10_000
 
 
 class Lexicon:
@@ -28,13 +32,33 @@ class Lexicon:
 
     def guess_lemma(self, form: str) -> str:
         """Return the lemma that Simplemma's affix rules give the unlisted `form`, or `form`."""
-        return (self._strategy.get_lemma(form, self._lang) or form).replace("_", "")
+        lemma = (self._strategy.get_lemma(form, self._lang) or form).replace("_", "")
+        return lemma if self.is_plausible_lemma(lemma, form) else form
+
+    def is_plausible_lemma(self, lemma: str, form: str) -> bool:
+        """Return false if `form` is common while `lemma` is in no frequency list."""
+        return self.get_frequency(form) < _MIN_COMMON_FREQUENCY or self.get_frequency(lemma) > 0
 
     def get_frequency(self, form: str) -> float:
         """Return the share of `form` in running text, or 0 if it is rare."""
         return self._frequencies.get(normalize_key(form, self._lang).casefold(), 0.0)
 
+    def sum_inflection_frequencies(self) -> dict[str, float]:
+        """Return, per lemma, the total frequency of the common forms listed under it."""
+        totals: defaultdict[str, float] = defaultdict(float)
+        for form, frequency in islice(self._frequencies.items(), _SUMMED_FORM_COUNT):
+            lemma = self._read_lemma(form)
+            if lemma and lemma != form:
+                totals[lemma] += frequency
+        return dict(totals)
+
     def _read_lemma(self, form: str) -> str | None:
         lemma = self._lemmas.get(form)
+        if lemma is None:
+            return None
+        # Some English forms are listed under an archaic spelling, such as playing under playe.
+        is_archaic = self._lang == "en" and lemma != form and lemma.endswith("e")
+        if is_archaic and not self.get_frequency(lemma) and self.get_frequency(form):
+            return lemma[:-1] if self._lemmas.get(lemma[:-1]) else lemma
         # An underscore separates the particle of some Dutch verbs.
-        return lemma.replace("_", "") if lemma else None
+        return lemma.replace("_", "")

@@ -1,33 +1,35 @@
 """Polish words, from Morfeusz's analyses ranked by the frequency of their lemmas."""
 
-import re
 from collections.abc import Mapping
-from functools import partial
+from typing import NamedTuple
 
 from morfeusz2 import Morfeusz
 
 from couplet.linguistics.analyzers.candidates import Candidate, Tag
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.frequency import get_word_frequencies
 from couplet.linguistics.tokens import Analyzer
 
 _SYNTAX = Syntax(
     lang="pl",
+    word_pattern=compile_hyphen_splitting_pattern(),
     closed_words={
         "pronoun": "to co kto nic coś ktoś ja ty on ona ono my wy oni one jego jej ich go mu się",
         "conjunction": "i a ale że bo czy lub albo jak oraz więc",
         "particle": "nie tak no też",
         "preposition": "w z na do o od po za przez dla przy bez u pod nad przed",
         "finite": "ma,mam,mamy,mają>mieć",
+        "determiner": "wszyscy,wszystkie,wszystkich>wszyscy wszystko",
+        "adverb": "dziś dzisiaj jutro wczoraj kiedyś gdzieś mniej>mało więcej>dużo",
         "interjection": "dziękuję cześć",
     },
-    extra_analyses={"adverb": "może"},
     verb_roles={"być": "copula", "zostać": "copula"},
     transitions={"noun": {"noun": 0.8}, "adjective": {"noun": 2.5}},
 )
 _TAGS: Mapping[str, Tag] = {
-    **dict.fromkeys(["subst", "depr", "ger"], "noun"),
+    **dict.fromkeys(["subst", "depr", "ger", "brev"], "noun"),
     **dict.fromkeys(["adj", "adja", "adjp", "adjc"], "adjective"),
     **dict.fromkeys(["adv", "pred"], "adverb"),
     **dict.fromkeys(["fin", "praet", "impt", "imps", "bedzie", "cond", "winien"], "finite"),
@@ -41,48 +43,76 @@ _TAGS: Mapping[str, Tag] = {
     "part": "particle",
     "interj": "interjection",
 }
-_RARE_WORD_CLASSES = frozenset({"impt", "depr", "brev", "interj", "frag", "adja"})
-_VERBAL_NOUN_ENDING = re.compile("(?<=[nc]i)(?:e|a|u|em|om|ami|ach)$")
+_WORD_CLASS_WEIGHTS = {
+    **dict.fromkeys(["impt", "depr", "brev", "interj", "frag", "adja", "adjc"], 0.01),
+    "ger": 0.02,
+    "fin": 3,
+    "praet": 3,
+}
+_RARE_FEATURE = "voc"
+
+
+class _Analysis(NamedTuple):
+    lemma: str
+    word_class: str
+    is_name: bool
+    is_rare: bool
+
+
+class _PolishMorphology:
+    def __init__(self) -> None:
+        # "composite" keeps a past tense and its personal ending in one segment.
+        self._morfeusz = Morfeusz(generate=False, praet="composite")
+        self._frequencies = get_word_frequencies("pl")
+
+    def find_candidates(self, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
+        # Morfeusz knows an abbreviation only with its period.
+        analyses = self._analyze(spelling) or self._analyze(f"{spelling}.")
+        if not analyses or "-" in spelling:
+            return [Candidate(spelling, "name" if spelling[0].isupper() else "unknown")]
+        name_weight = 10 if is_capital_distinctive else 0.1
+        return [
+            Candidate(analysis.lemma, "name", self._weigh(analysis) * name_weight)
+            if analysis.is_name
+            else Candidate(analysis.lemma, _TAGS.get(analysis.word_class, "unknown"), self._weigh(analysis))
+            for analysis in analyses
+        ]
+
+    def _analyze(self, spelling: str) -> list[_Analysis]:
+        # A colon separates a lemma from its homonym index, and a word class from its features.
+        analyses = (
+            _Analysis(
+                lemma=lemma.partition(":")[0].replace("_", " ") or spelling,
+                word_class=tags.partition(":")[0],
+                is_name=lemma[0].isupper() and "nazwa_pospolita" not in word_types,
+                is_rare=bool(labels) or _RARE_FEATURE in tags.split(":"),
+            )
+            for start, _, (_, lemma, tags, word_types, labels) in self._morfeusz.analyse(spelling)
+            if start == 0 and tags != "ign"
+        )
+        return list(dict.fromkeys(analyses))
+
+    def _weigh(self, analysis: _Analysis) -> float:
+        weight = self._frequencies.get(analysis.lemma.lower(), UNLISTED_FREQUENCY)
+        weight *= _WORD_CLASS_WEIGHTS.get(analysis.word_class, 1)
+        if analysis.is_rare:
+            weight *= 0.05
+        if analysis.word_class in {"subst", "adj"} and self._is_inflected_form(analysis):
+            weight *= 0.05
+        return weight
+
+    def _is_inflected_form(self, analysis: _Analysis) -> bool:
+        """Return whether the lemma owes its frequency to being a form of another common word."""
+        min_frequency = 0.1 * self._frequencies.get(analysis.lemma, 0)
+        return any(
+            other.lemma != analysis.lemma
+            and other.word_class in {"subst", "adj", "pact", "ppas", "praet"}
+            and not other.is_rare
+            and self._frequencies.get(other.lemma, 0) > min_frequency
+            for other in self._analyze(analysis.lemma)
+        )
 
 
 def create_analyzer() -> Analyzer:
     """Load the Polish analyzer."""
-    # "composite" keeps a past tense and its personal ending in one segment.
-    morfeusz = Morfeusz(generate=False, praet="composite")
-    return Tagger(_SYNTAX, partial(_find_candidates, morfeusz)).analyze
-
-
-def _find_candidates(
-    morfeusz: Morfeusz, spelling: str, is_capital_distinctive: bool
-) -> list[Candidate]:
-    head, hyphen, last_part = spelling.rpartition("-")
-    candidates = [
-        _create_candidate(last_part, lemma, tags, word_types, labels, is_capital_distinctive)
-        for start, _, (_, lemma, tags, word_types, labels) in morfeusz.analyse(last_part)
-        if start == 0 and tags != "ign"
-    ]
-    if not candidates:
-        is_name = spelling[0].isupper()
-        return [Candidate(spelling, "name" if is_name else "unknown")]
-    return [Candidate(head + hyphen + item.lemma, item.tag, item.weight) for item in candidates]
-
-
-def _create_candidate(
-    spelling: str,
-    lemma: str,
-    tags: str,
-    word_types: list[str],
-    labels: list[str],
-    is_capital_distinctive: bool,
-) -> Candidate:
-    # A colon separates a lemma from its homonym index, and a word class from its features.
-    lemma = lemma.partition(":")[0] or spelling
-    word_class = tags.partition(":")[0]
-    if word_class == "ger":
-        lemma = _VERBAL_NOUN_ENDING.sub("e", spelling.lower().replace("ń", "nie"))
-    weight = get_word_frequencies("pl").get(lemma.lower(), UNLISTED_FREQUENCY)
-    if labels or word_class in _RARE_WORD_CLASSES:
-        weight *= 0.05
-    if lemma[0].isupper() and "nazwa_pospolita" not in word_types:
-        return Candidate(lemma, "name", weight * (10 if is_capital_distinctive else 0.1))
-    return Candidate(lemma, _TAGS.get(word_class, "unknown"), weight)
+    return Tagger(_SYNTAX, _PolishMorphology().find_candidates).analyze

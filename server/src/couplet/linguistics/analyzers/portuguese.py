@@ -14,7 +14,7 @@ _SYNTAX = Syntax(
             meu,minha,meus,minhas>meu teu,tua,teus,tuas>teu seu,sua,seus,suas>seu cada qualquer
             nosso,nossa,nossos,nossas>nosso outro,outra,outros,outras>outro
             algum,alguma,alguns,algumas>algum nenhum,nenhuma>nenhum muita,muitos,muitas>muito""",
-        "preverbal_pronoun": "eu tu me te se lhe lhes nos? o? a? os? quem",
+        "preverbal_pronoun": "eu tu me te se lhe lhes nos? o? a? os? quem que? ele ela eles elas nós você",
         "pronoun": """ele ela eles elas nós você vocês mim isto isso aquilo tudo nada algo alguém
             ninguém que qual dele dela deles delas todo,toda,todos,todas>todo""",
         "preposition": "a? de em por para pra com sem sob sobre entre até desde contra após",
@@ -22,6 +22,7 @@ _SYNTAX = Syntax(
         "adverb": """não sim muito mais menos tão já também sempre nunca aqui ali aí lá agora hoje
             ontem amanhã antes depois logo então assim bem quase ainda só apenas talvez""",
         "number": "dois,duas>dois três quatro cinco seis sete oito nove dez vinte trinta cem mil",
+        "adjective": "primeira,primeiras>primeiro última,últimas>último próxima,próximas>próximo",
         "interjection": "olá oi tchau adeus",
         "finite": "é,são>ser há>haver como>comer?",
     },
@@ -34,18 +35,17 @@ _SYNTAX = Syntax(
     | dict.fromkeys(["poder", "dever", "querer", "ir"], "modal"),
     transitions={
         "noun": {"adjective": 3, "participle": 2},
-        "adjective": {"noun": 0.8},
-        "determiner": {"adjective": 0.8},
+        "adjective": {"noun": 1.5, "adjective": 0.5, "finite": 0.5},
+        "determiner": {"adjective": 1.2},
     },
 )
 _PRONOUN = "-(?:[mts]e|[nv]os|lhes?|[ln]?[oa]s?)"
 _INFLECTION = Inflection(
-    verb_probes=SuffixRules(
-        {"ar": "ar ava ando ou", "([eio])r": r"\1r \1ndo \1u \1ram iam", "ôr": "ôr ondo"}
-    ),
+    verb_probes=SuffixRules({"ar": "ava ando ou", "([eio])r": r"\1ndo \1u \1ram iam", "ôr": "ondo"}),
     verb_relatives=SuffixRules(
         {
             "o|[ae][sm]?": "ar er ir",
+            "([ae])s?": r"\1m",
             "ad[oa]s?": "ar",
             "[ií]d[oa]s?": "er ir",
             "vist[oa]s?": "ver",
@@ -59,7 +59,7 @@ _INFLECTION = Inflection(
         }
     ),
     verb_tags={
-        "participle": ".*(?:..ad|.[ií]d|vist|post|feit|dit|bert|scrit|eleit|pres)[oa]s?",
+        "participle": ".*(?:..ad|^dad|.[ií]d|vist|post|feit|dit|bert|scrit|eleit|pres)[oa]s?",
         "gerund": ".*[aeio]ndo",
     },
     singulars=SuffixRules(
@@ -77,7 +77,8 @@ _INFLECTION = Inflection(
     adjective_probes=SuffixRules({"o": "amente íssimo", "(?<=[elrz])": "mente"}),
     adjective_pattern=".{3,}(?:os|ic|iv|ári|an)o|.{3,}(?:al|vel|nte)",
     adverb_pattern=".{4,}mente",
-    participle_adjective_share=0.3,
+    has_feminine_nouns=True,
+    participle_adjective_share=0.25,
     enclitics=SuffixRules(
         {
             "á-l[oa]s?": "ar",

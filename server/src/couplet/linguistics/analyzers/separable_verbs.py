@@ -48,7 +48,7 @@ class SeparableVerbAnalyzer:
 
 
 def _find_verb_indexes(clause: Clause, particle_index: int) -> list[int]:
-    """Return the last of the verbs right after the particle, or else the nearest one before it."""
+    """Return the last of the verbs right after the particle, then the two nearest before it."""
     following_indexes = []
     for index in range(particle_index + 1, min(len(clause), particle_index + 6)):
         tag = clause[index][1].tag
@@ -60,4 +60,4 @@ def _find_verb_indexes(clause: Clause, particle_index: int) -> list[int]:
     preceding_indexes = [
         index for index in range(first_index, particle_index) if clause[index][1].tag in VERB_TAGS
     ]
-    return following_indexes[-1:] or preceding_indexes[-1:]
+    return following_indexes[-1:] + preceding_indexes[:-3:-1]

@@ -13,7 +13,8 @@ _SYNTAX = Syntax(
             nuestro,nuestra,nuestros,nuestras>nuestro vuestro,vuestra,vuestros,vuestras>vuestro
             cada al del otro,otra,otros,otras>otro algún,alguna,algunos,algunas>alguno cualquier
             ningún,ninguna>ninguno mucha,muchos,muchas>mucho cuyo,cuya,cuyos,cuyas>cuyo""",
-        "preverbal_pronoun": """yo tú me te se le nos os les lo? la? las? los? quien""",
+        "preverbal_pronoun": """yo tú me te se le nos os les lo? la? las? los? quien que? él ella ellos ellas usted
+            nosotros""",
         "pronoun": """él ella ellos ellas usted ustedes nosotros nosotras vosotros vosotras mí ti
             esto eso aquello algo nada alguien nadie qué quién cuál que uno conmigo contigo
             todo,toda,todos,todas>todo""",
@@ -25,33 +26,39 @@ _SYNTAX = Syntax(
         "number": """dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte
             treinta cuarenta cincuenta cien mil""",
         "interjection": "gracias hola adiós ay oh eh",
-        "adjective": "gran>grande buen>bueno primer>primero tercer>tercero",
-        "finite": "he,ha,has,han,hay>haber es>ser como>comer?",
+        "adjective": """gran>grande buen>bueno san>santo primer,primera,primeras>primero
+            tercer,tercera>tercero última,últimas>último misma,mismas>mismo""",
+        "finite": """he,ha,has,han,hay>haber hace>hacer
+            dime,dile,dinos>decir dame,dale,danos>dar vete,vámonos>ir es>ser como>comer?""",
     },
     extra_analyses={
         "preposition": "entre sobre bajo",
+        "adjective": "segundo,segunda>segundo",
         "adverb": "fuera cerca mal solo",
         "finite": "vino>venir ven>venir haz>hacer sal>salir pon>poner ten>tener sé>saber di>decir",
     },
     verb_roles={"haber": "auxiliary", "ser": "copula"}
     | dict.fromkeys(["poder", "deber", "querer", "soler"], "modal"),
     transitions={
-        "noun": {"adjective": 3},
-        "copula": {"participle": 20},
-        "adjective": {"noun": 0.8},
-        "determiner": {"adjective": 0.8},
+        "noun": {"adjective": 3, "participle": 0.5},
+        "finite": {"participle": 0.3},
+        "copula": {"participle": 15, "adjective": 1.5},
+        "adjective": {"noun": 1.5, "adjective": 0.5, "finite": 0.5},
+        "determiner": {"adjective": 1.2},
     },
 )
 _PRONOUNS = "(?:[mts]e|n?os)?(?:[mts]e|n?os|l[aeo]s?)"
 _PRESENT = "(?:o|[ae][sn]?)"
 _INFLECTION = Inflection(
-    verb_probes=SuffixRules({"ar": "ar aba ando aron", "([ei])r": r"\1r iendo yendo ieron ían"}),
+    verb_probes=SuffixRules({"ar": "aba ando ó aron", "[eií]r": "iendo yendo ieron ió ían ía"}),
     verb_relatives=SuffixRules(
         {
             _PRESENT: "ar er ir",
+            "([ae])s?": r"\1n",
+            "(?<=[aei]r)se": "",
             f"(ue|ie)([^aeiou]+){_PRESENT}": r"\1\2an \1\2en",
             "ad[oa]s?": "ar",
-            "id[oa]s?": "er ir",
+            "(?<=..)id[oa]s?": "er ir",
             "vist[oa]s?": "ver",
             "puest[oa]s?": "poner",
             "(h|f)ech[oa]s?": r"\1acer",
@@ -63,19 +70,20 @@ _INFLECTION = Inflection(
         }
     ),
     verb_tags={
-        "participle": ".*(?:..ad|.[ií]d|vist|puest|[hf]ech|dich|[iu]ert|uelt|scrit)[oa]s?",
+        "participle": ".*(?:..ad|^dad|.[ií]d|vist|puest|[hf]ech|dich|[iu]ert|uelt|scrit)[oa]s?",
         "infinitive": f".*[aei]r{_PRONOUNS}",
         "gerund": ".*(?:a|ie|ye)ndo",
     },
     singulars=SuffixRules(
-        {"(?<=[aeiouáé])s": "", "(?<=[^aeo])es": "", "ces": "z", "ones": "ón", "eses": "és"}
+        {"(?<=[aeiouáé])s": "", "(?<=[^aeo])es": "", "ces": "z", "ones": "ón", "ines": "ín", "eses": "és"}
     ),
     plurals=SuffixRules({"(?<=[aeo])": "s", "(?<=[lrnd])": "es"}),
     adjective_bases=SuffixRules({"a": "o", "(?<=or|ol)a": "", "esa": "és", "ana": "án"}),
     adjective_probes=SuffixRules({"o": "amente ísimo", "(?<=[elrz])": "mente"}),
-    adjective_pattern=".{3,}(?:os|ic|iv|ari|an)o|.{3,}(?:al|ble|nte)",
+    adjective_pattern=".{3,}(?:os|ic|iv|ari|an|pe)o|.{3,}(?:án|és|ol)|.{3,}(?:al|ble|nte)",
     adverb_pattern=".{4,}mente",
-    participle_adjective_share=1.5,
+    has_feminine_nouns=True,
+    participle_adjective_share=2.2,
     enclitics=SuffixRules(
         {
             "[mts]e|n?os|l[aeo]s?": "",

@@ -1,8 +1,9 @@
 """Swedish words."""
 
+import re
 from functools import partial
 
-from couplet.linguistics.analyzers.candidates import Candidate
+from couplet.linguistics.analyzers.candidates import VERB_TAGS, Candidate
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
@@ -14,7 +15,7 @@ _SYNTAX = Syntax(
         "determiner": """en ett>en den det de denna,detta,dessa>denna min,mitt,mina>min varje
             din,ditt,dina>din sin,sitt,sina>sin vår,vårt,våra>vår hans hennes deras dess
             någon,några>någon ingen,inget,inga>ingen samma""",
-        "preverbal_pronoun": "jag du han hon vi ni man som det de den",
+        "preverbal_pronoun": "jag du han hon vi ni man som det de den detta dessa",
         "pronoun": "mig dig sig honom henne oss er dem vad vem något allt alla detta ingenting",
         "preposition": """i på av till för med om från vid under över efter mot mellan genom utan
             hos inom ur åt enligt""",
@@ -22,28 +23,32 @@ _SYNTAX = Syntax(
         "conjunction": "och eller men att om när eftersom än som medan samt",
         "adverb": """inte också bara nu då här där så ju nog redan alltid aldrig ofta mycket hur
             varför kanske även sedan ännu ut in upp ner hem bort fram lite ganska igen dock endast
-            alltså både mer mera mest därför lika vidare""",
+            alltså både mer mera mest därför lika vidare snart helt samman snarare sen""",
         "number": "två tre fyra fem sex sju åtta nio tio elva tolv tjugo hundra tusen",
         "interjection": "ja nej hej tack",
-        "adjective": "första andra>annan sista nästa bra",
+        "adjective": """kul första andra>annan sista nästa enda bra,bättre,bästa>bra liten,litet,lilla,små,mindre,minsta>liten
+            sådan,sådant,sådana>sådan""",
         "noun": "man? vår?",
-        "finite": "är>vara har,hade>ha",
+        "finite": """är>vara har,hade>ha ska,skall>skola finns,fanns,finnas>finnas kan>kunna
+            tycks>tyckas hoppas lyckas,lyckades>lyckas minns>minnas känns,kändes>kännas""",
     },
-    extra_analyses={"adverb": "var? senare först"},
+    extra_analyses={"adverb": "var? senare först senast"},
     verb_roles={"ha": "auxiliary", "vara": "copula", "bli": "copula"}
     | dict.fromkeys(["kunna", "skola", "vilja", "måste", "böra", "få", "behöva"], "modal"),
     transitions={
         "noun": {"adjective": 0.5},
         "preposition": {"infinitive": 0.02, "adjective": 2},
         "adjective": {"noun": 3, "finite": 0.4},
-        "copula": {"participle": 0.1, "gerund": 0.1},
-        "determiner": {"adjective": 4},
+        "copula": {"participle": 0.1, "adjective": 5},
+        "determiner": {"adjective": 3, "adverb": 1.5},
     },
 )
 _INFLECTION = Inflection(
-    verb_probes=SuffixRules({"a": "ade ats de te it er", "(?<=[^a])": "dde tt"}),
+    verb_probes=SuffixRules(
+        {"a": "ade at ats de te t it its er", "ära": "ar är", "öra": "orde ör", "(?<=[^a])": "r dde tt vit"}
+    ),
     verb_relatives=SuffixRules(
-        {"a(?:r|de|t)?s?|er|[dt]es?|ts?|s|ande": "a", "(?<=[^ae])r|dde|tt": ""}
+        {"a(?:r|de|t)?s?|er|[dt]es?|ts?|s|ande": "a", "(?<=[^a])r|dde|(?<=[^ä])tt": ""}
     ),
     verb_tags={"participle": ".*ts?", "infinitive": ".*as", "finite": ".*(?<![td])(?<!ts)"},
     singulars=SuffixRules(
@@ -61,8 +66,9 @@ _INFLECTION = Inflection(
     participle_adjective_share=0.05,
     has_compounds=True,
 )
+_NEUTER = re.compile(".+[^ae]t")
 _PARTICIPLE_BASES = SuffixRules(
-    {"(?<=..)(?:ad|ade|at)": "ad", "(?<=..[ae]nde)": "", "(?<=[^ae][dt])a|(?<=[^ae]d)": "", "na": "en"}
+    {"(?<=..)(?:ad|ade|at)": "ad", "(?<=..[ae]nde)": "", "(?<=[^ae][dt])a|(?<=[^ae]d)": "", "(?<!r)na": "en"}
 )
 
 
@@ -72,18 +78,19 @@ def create_analyzer() -> Analyzer:
     return Tagger(_SYNTAX, partial(_find_candidates, morphology)).analyze
 
 
-def _find_candidates(
-    morphology: Morphology, spelling: str, is_capital_distinctive: bool
-) -> list[Candidate]:
+def _find_candidates(morphology: Morphology, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
     """Add the adverb that a neuter adjective forms and the adjective that a participle forms."""
     form = spelling.lower()
     candidates = morphology.find_candidates(spelling, is_capital_distinctive)
     likeliest = max(candidates, key=lambda candidate: candidate.weight)
-    if likeliest.tag == "adjective" and form.endswith("t") and likeliest.lemma != form:
-        return [likeliest, Candidate(form, "adverb", likeliest.weight * 2.5)]
-    verb = next((item for item in candidates if item.tag in {"finite", "participle"}), None)
-    if verb and verb.lemma != form:
-        share = 20 if form.endswith(("nde", "d", "a")) else 0.4
-        bases = _PARTICIPLE_BASES.apply(form)
-        return [*candidates, *(Candidate(base, "adjective", verb.weight * share) for base in bases)]
-    return candidates
+    adjective = next((item for item in candidates if item.tag == "adjective"), None)
+    is_neuter = likeliest.tag not in VERB_TAGS and _NEUTER.fullmatch(form)
+    if is_neuter and adjective and adjective.lemma != form:
+        weight = sum(candidate.weight for candidate in candidates)
+        return [Candidate(adjective.lemma, "adjective", weight), Candidate(form, "adverb", 2.5 * weight)]
+    verb = next((item for item in candidates if item.tag in VERB_TAGS), None)
+    if verb is None or verb.lemma == form:
+        return candidates
+    share = 0.05 if form.endswith("t") else 0.3 if form.endswith("ade") else 20
+    bases = _PARTICIPLE_BASES.apply(form)
+    return [*candidates, *(Candidate(base, "adjective", verb.weight * share) for base in bases)]

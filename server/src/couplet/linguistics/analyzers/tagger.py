@@ -19,7 +19,8 @@ from couplet.linguistics.normalization import convert_to_lowercase
 from couplet.linguistics.tokens import Token
 
 VerbRole = Literal["auxiliary", "copula", "modal"]
-Context = Tag | VerbRole | Literal["clause_start"]
+Context = Tag | VerbRole | Literal["clause_start", "attributive_adjective", "attributive_adverb"]
+"""What the next word follows. An attributive word stands between a determiner and its noun."""
 Transitions = Mapping[Context, Mapping[Tag, float]]
 CandidateFinder = Callable[[str, bool], Sequence[Candidate]]
 """Takes a word's spelling and whether its capital is distinctive; returns at least one analysis."""
@@ -42,7 +43,7 @@ _DEFAULT_TRANSITIONS: Transitions = {
         "preposition": 0.2, "preverbal_pronoun": 0.3,
     },
     "preverbal_pronoun": {
-        "finite": 6, "noun": 0.03, "adjective": 0.05, "name": 0.1, "participle": 0.1,
+        "finite": 6, "noun": 0.015, "adjective": 0.05, "name": 0.1, "participle": 0.1,
         "determiner": 0.2, "preposition": 0.2, "number": 0.1,
     },
     "infinitive_marker": {
@@ -52,6 +53,11 @@ _DEFAULT_TRANSITIONS: Transitions = {
     "noun": {"noun": 0.2, "finite": 1.5, "infinitive": 0.3, "preposition": 1.5},
     "name": {"noun": 0.3, "finite": 2, "infinitive": 0.3},
     "adjective": {"noun": 2, "determiner": 0.4, "infinitive": 0.3},
+    "attributive_adjective": {
+        **dict.fromkeys(PARTS_OF_SPEECH, 0.1), "noun": 2.5, "name": 1.5, "adjective": 0.5,
+        "conjunction": 0.4, "number": 0.5, "finite": 0.05, "infinitive": 0.05, "unknown": 1,
+    },
+    "attributive_adverb": {**dict.fromkeys(PARTS_OF_SPEECH, 0.1), "adjective": 3, "participle": 1},
     "finite": {"finite": 0.05, "determiner": 2, "preposition": 1.5},
     "infinitive": {"finite": 0.1, "determiner": 2, "preposition": 1.5},
     "participle": {"finite": 0.3, "preposition": 2, "noun": 0.5},
@@ -60,6 +66,9 @@ _DEFAULT_TRANSITIONS: Transitions = {
     "copula": {"participle": 4, "gerund": 4, "adjective": 3, "finite": 0.03, "determiner": 2},
     "modal": {"infinitive": 10, "finite": 0.05, "noun": 0.3},
 }  # fmt: skip
+_CLAUSE_END_FACTORS: Mapping[Context, float] = dict.fromkeys(
+    ["determiner", "attributive_adjective", "attributive_adverb"], 0.15
+)
 
 
 @dataclass(frozen=True)
@@ -104,9 +113,7 @@ class Tagger:
     def analyze(self, text: str) -> list[Token]:
         """Return the tokens of `text`."""
         return [
-            create_token(word, candidate)
-            for clause in self.tag_clauses(text)
-            for word, candidate in clause
+            create_token(word, candidate) for clause in self.tag_clauses(text) for word, candidate in clause
         ]
 
     def tag_clauses(self, text: str) -> list[list[tuple[Word, Candidate]]]:
@@ -138,16 +145,14 @@ class Tagger:
         for word in words:
             candidates = self._get_candidates(word.spelling, word.is_capital_distinctive)
             paths = self._extend_paths(paths, candidates)
-        path = max(paths.values(), key=lambda item: item.score)
+        path = paths[max(paths, key=lambda key: paths[key].score * _CLAUSE_END_FACTORS.get(key, 1))]
         selected = []
         while path.candidate and path.previous:
             selected.append(path.candidate)
             path = path.previous
         return selected[::-1]
 
-    def _extend_paths(
-        self, paths: dict[Context, _Path], candidates: list[Candidate]
-    ) -> dict[Context, _Path]:
+    def _extend_paths(self, paths: dict[Context, _Path], candidates: list[Candidate]) -> dict[Context, _Path]:
         # Dividing by the best score keeps the product of a long clause from underflowing.
         best_score = max(path.score for path in paths.values())
         extended: dict[Context, _Path] = {}
@@ -161,8 +166,11 @@ class Tagger:
         return extended
 
     def _get_next_context(self, context: Context, candidate: Candidate) -> Context:
+        is_attributive = context in {"determiner", "attributive_adjective", "attributive_adverb"}
         if candidate.tag == "adverb":
-            return context
+            return "attributive_adverb" if is_attributive else context
+        if is_attributive and candidate.tag in {"adjective", "participle", "gerund"}:
+            return "attributive_adjective"
         if candidate.tag in VERB_TAGS:
             return self._syntax.verb_roles.get(candidate.lemma, candidate.tag)
         return candidate.tag

@@ -10,18 +10,20 @@ from collections.abc import Iterator
 from couplet.linguistics.analyzers.candidates import Candidate
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.normalization import convert_to_lowercase
 from couplet.linguistics.tokens import Analyzer
 
 _SYNTAX = Syntax(
     lang="tr",
+    word_pattern=compile_hyphen_splitting_pattern(),
     closed_words={
         "determiner": "bir bu şu her bazı hiçbir birkaç",
         "pronoun": """ben bana,beni,benim,bende,benden>ben sen sana,seni,senin,sende,senden>sen o
             ona,onu,onun,onda,ondan>o biz siz onlar ne kim bunu,buna,bunun,bunda,bundan>bu""",
         "conjunction": "ve veya ama fakat çünkü ki de da ile eğer",
-        "particle": "mi mı mu mü değil için gibi kadar göre diye",
-        "adverb": "çok daha en şimdi hiç artık sonra önce nasıl neden işte bile yine",
+        "particle": "üzerine üzerinde sayesinde mi mı mu mü değil için gibi kadar göre diye",
+        "adverb": "burada orada nerede çok daha en şimdi hiç artık sonra önce nasıl neden işte bile yine",
         "adjective": "var yok",
         "number": "iki üç dört beş altı sekiz dokuz on yirmi",
         "interjection": "evet hayır merhaba lütfen tamam teşekkürler",
@@ -29,7 +31,15 @@ _SYNTAX = Syntax(
     # The verb ends a Turkish clause, and nouns follow each other freely.
     transitions={"noun": {"noun": 1}, "name": {"noun": 1}, "finite": {"finite": 0.7}},
 )
-_VARIABLE_LETTERS = {"A": "[ae]", "I": "[ıiuü]", "D": "[dt]", "C": "[cç]", "K": "[kğ]"}
+_VARIABLE_LETTERS = {
+    # The buffer y appears after a vowel and only there.
+    "Y": "(?:(?<=[aeıioöuü])y|(?<![aeıioöuü]))",
+    "A": "[ae]",
+    "I": "[ıiuü]",
+    "D": "[dt]",
+    "C": "[cç]",
+    "K": "[kğ]",
+}
 
 
 def _compile_suffixes(pattern: str) -> re.Pattern[str]:
@@ -37,22 +47,27 @@ def _compile_suffixes(pattern: str) -> re.Pattern[str]:
     return re.compile(pattern.translate(str.maketrans(_VARIABLE_LETTERS)))
 
 
-_PERSON = "(?:y?Im|sIn|y?Iz|sInIz|lAr|m|n|k|nIz)"
-_COPULA = f"(?:(?:lAr)?y?(?:DI|mIş|sA){_PERSON}?|y?ken|(?:y?Im|sIn|y?Iz|sInIz|lAr)?(?:DIr(?:lAr)?)?)"
-_CASE = "(?:[yn]?[AI]|n?DAn?|n?In|y?lA|n?CA)"
+_PERSON = "(?:YIm|sIn|YIz|sInIz|lAr|m|n|k|nIz)"
+_COPULA = f"(?:(?:lAr)?Y(?:DI|mIş|sA){_PERSON}?|Yken|(?:YIm|sIn|YIz|sInIz|lAr)?(?:DIr(?:lAr)?)?)"
+_CASE = "(?:(?:Y|n)(?:A|I)|n?DAn?|n?In|YlA|n?CA)"
 _NOUN_ENDING = f"(?:lAr)?(?:I?[mn](?:Iz)?|s?I)?{_CASE}?(?:ki(?:lAr)?{_CASE}?)?{_COPULA}"
 _NOUN_SUFFIXES = _compile_suffixes(_NOUN_ENDING)
 _VERB_SUFFIXES = _compile_suffixes(
-    "(?:y?Abil|y?Iver|y?A?m[aeıiuü])?(?:y?Abil)?(?:"
-    f"(?:DI|sA|y?A){_PERSON}?{_COPULA}|(?:I?yor|mIş|y?ACAK|[AI]?r|z|mAlI|mAktA){_COPULA}"
-    f"|(?:mAK?|DIK|y?ACAK|y?An|y?Iş|mIş){_NOUN_ENDING}"
-    "|y?ArAk|y?Ip|y?IncA|mAdAn|mAksIzIn|DIkçA|y?AlIm|y?In(?:Iz)?|sIn(?:lAr)?|sAnA|)"
+    "(?:YAbil|YIver|YA?m[aeıiuü])?(?:YAbil)?(?:"
+    f"(?:DI|sA){_PERSON}?{_COPULA}|(?:I?yor|mIş|YACAK|(?:A|I)?r|z|mAlI|mAktA){_COPULA}"
+    f"|(?:mAK?|DIK|YACAK|YAn|YIş|mIş){_NOUN_ENDING}"
+    "|YArAk|YIp|YIncA|mAdAn|mAksIzIn|DIkçA|YAlIm|YAyIm|YIn(?:Iz)?|sIn(?:lAr)?|sAnA|)"
 )
-_VOICE_SUFFIXES = _compile_suffixes("(?:I?[lnş]|DIr|[AI]r|I?t|lA[nş]?)*")
+_VOICE_SUFFIXES = _compile_suffixes("(?:I?[lnş]|DIr|Ar|Ir|I?t|lA[nş]?)*")
 _PASSIVE_SUFFIX = _compile_suffixes("(?:I?l|I?n(?:Il)?)$")
 _DERIVATIONAL_SUFFIXES = _compile_suffixes("(?:lIk|lI|sIz|CI|sAl|y?ICI)+")
+_UNAMBIGUOUS_VERB_SUFFIX = _compile_suffixes("I?yor|mIş|mAK|mAy|y?ACAK|DIğI|y?ArAk")
+_PAST_COPULA = _compile_suffixes("DI(?!r)|mIş|sA")
+_ABSTRACT_NOUN = _compile_suffixes(".{3,}lIk")
 _DEVOICED_CONSONANTS = {"b": "p", "c": "ç", "d": "t", "ğ": "k", "g": "k"}
 _MIN_STEM_LENGTH = 2
+# A rarer causative or reciprocal verb is filed under its root.
+_MIN_DERIVED_VERB_FREQUENCY = 1e-4
 
 
 class _TurkishMorphology:
@@ -66,7 +81,7 @@ class _TurkishMorphology:
             return [Candidate(stem, "name")]
         form = convert_to_lowercase(stem or spelling, "tr")
         root = self._lexicon.get_lemma(form)
-        if is_capital_distinctive and not root:
+        if is_capital_distinctive and root in {None, form}:
             return [Candidate(spelling, "name")]
         candidates = [*self._find_nouns(form, root), *self._find_verbs(form, root)]
         if not candidates:
@@ -75,38 +90,59 @@ class _TurkishMorphology:
         return [max(candidates, key=lambda candidate: candidate.weight)]
 
     def _find_nouns(self, form: str, root: str | None) -> Iterator[Candidate]:
-        if root and form != root and _NOUN_SUFFIXES.fullmatch(form, len(root) - 1):
-            # The root loses its last vowel before a suffix, as in burun, burnu.
-            if form.startswith(root[:-2] + root[-1]):
-                yield Candidate(root, "noun", self._get_frequency(root) * 10)
+        # Some roots lose their last vowel before a suffix, as in burun, burnu.
+        has_lost_vowel = root and root != form and form.startswith(root[:-2] + root[-1])
+        if root and has_lost_vowel and _NOUN_SUFFIXES.fullmatch(form, len(root) - 1):
+            yield Candidate(root, "noun", self._get_frequency(root) * 10)
         for stem, suffixes in _split_suffixes(form, _NOUN_SUFFIXES):
-            if root and stem.startswith(root) and _DERIVATIONAL_SUFFIXES.fullmatch(stem, len(root)):
-                weight = 1000.0
-            elif stem == root:
-                weight = 10
-            elif self._lexicon.get_lemma(stem) == stem:
-                weight = 0.1
-            elif not root and self._lexicon.get_frequency(stem):
-                weight = 0.03
-            else:
-                continue
-            yield Candidate(stem, "noun" if suffixes else "unknown", self._get_frequency(stem) * weight)
+            weight = self._weigh_noun_stem(stem, suffixes, root) * self._get_frequency(stem)
+            if _PAST_COPULA.search(suffixes):
+                weight *= 0.005
+            if weight:
+                # Without a suffix, nothing tells a noun from an adjective or an adverb.
+                yield Candidate(stem, "noun" if suffixes else "unknown", weight)
+
+    def _weigh_noun_stem(self, stem: str, suffixes: str, root: str | None) -> float:
+        if root and stem.startswith(root) and _DERIVATIONAL_SUFFIXES.fullmatch(stem, len(root)):
+            return 1000
+        is_plural = suffixes.startswith(("lar", "ler"))
+        if stem == root or (is_plural and self._lexicon.get_lemma(stem) == stem):
+            return 10
+        if len(stem) == _MIN_STEM_LENGTH:
+            return 0
+        if self._lexicon.get_lemma(stem) == stem:
+            return 0.1
+        if root and root != stem + suffixes:
+            return 0
+        if is_plural or (suffixes and _ABSTRACT_NOUN.fullmatch(stem)):
+            return 100
+        return 0.03 if self._lexicon.get_frequency(stem) else 0
 
     def _find_verbs(self, form: str, root: str | None) -> Iterator[Candidate]:
         for stem, suffixes in _split_suffixes(form, _VERB_SUFFIXES):
             frequency = self._get_verb_frequency(stem)
-            if not frequency:
-                continue
-            weight = 10 if stem == root else 0.1 if root else 1
-            if root and stem != root and stem.startswith(root):
-                active_stem = _PASSIVE_SUFFIX.sub("", stem)
-                if _VOICE_SUFFIXES.fullmatch(stem, len(root)):
-                    weight = 10
-                if self._get_verb_frequency(active_stem):
-                    stem, frequency = active_stem, self._get_verb_frequency(active_stem)
-            yield Candidate(_form_infinitive(stem), "finite", frequency * weight * (1 if suffixes else 0.2))
-        if root and root != form and not form.startswith(root) and self._get_verb_frequency(root):
+            if root and stem.startswith(root) and _VOICE_SUFFIXES.fullmatch(stem, len(root)):
+                lemma_stem = self._remove_voice_suffixes(stem, root)
+                weight = 10 * self._get_verb_frequency(stem if frequency else lemma_stem)
+            elif root:
+                lemma_stem = stem
+                weight = frequency * (10 if frequency > self._get_verb_frequency(root) > 0 else 0.1)
+            else:
+                lemma_stem = stem
+                is_verb = bool(_UNAMBIGUOUS_VERB_SUFFIX.match(suffixes))
+                weight = frequency or is_verb * UNLISTED_FREQUENCY / len(stem)
+            if weight:
+                yield Candidate(_form_infinitive(lemma_stem), "finite", weight * (1 if suffixes else 0.2))
+        if root and not form.startswith(root) and self._get_verb_frequency(root):
             yield Candidate(_form_infinitive(root), "finite", self._get_verb_frequency(root) * 5)
+
+    def _remove_voice_suffixes(self, stem: str, root: str) -> str:
+        """Return `stem` without its passive suffix, or `root` unless that stem is a common verb."""
+        active_stem = _PASSIVE_SUFFIX.sub("", stem)
+        if stem != root and self._get_verb_frequency(active_stem):
+            stem = active_stem
+        is_rare = self._get_verb_frequency(stem) < _MIN_DERIVED_VERB_FREQUENCY
+        return root if is_rare and self._get_verb_frequency(root) else stem
 
     def _get_frequency(self, form: str) -> float:
         return self._lexicon.get_frequency(form) + UNLISTED_FREQUENCY
@@ -114,7 +150,7 @@ class _TurkishMorphology:
     def _get_verb_frequency(self, stem: str) -> float:
         infinitive = _form_infinitive(stem)
         frequency = self._lexicon.get_frequency(infinitive)
-        if not frequency and not self._lexicon.get_lemma(infinitive):
+        if not frequency and self._lexicon.get_lemma(infinitive) != stem:
             return 0.0
         return 5 * (frequency + UNLISTED_FREQUENCY)
 
@@ -123,7 +159,7 @@ def _split_suffixes(form: str, pattern: re.Pattern[str]) -> Iterator[tuple[str, 
     """Yield each stem of `form`, in its dictionary spelling, that `pattern` can follow."""
     for index in range(_MIN_STEM_LENGTH, len(form) + 1):
         stem, suffixes = form[:index], form[index:]
-        if not pattern.fullmatch(suffixes):
+        if not pattern.fullmatch(form, index):
             continue
         yield stem, suffixes
         if suffixes and stem[-1] in _DEVOICED_CONSONANTS:

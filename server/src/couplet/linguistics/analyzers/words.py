@@ -13,7 +13,7 @@ HYPHEN = "[-\u2010\u2011]"
 NUMBER = r"\d+(?:[.,:]\d+)+"
 WORD_PATTERN = regex.compile(rf"{NUMBER}|{LETTERS}(?:(?:{APOSTROPHE}|{HYPHEN}){LETTERS})*")
 
-_SENTENCE_BOUNDARY = regex.compile(r"[.!?…:¿¡\"“„«(\[♪>\u2013\u2014-]")
+_SENTENCE_BOUNDARY = regex.compile(r"[.!?…:¿¡\"“„«(\[♪>\u2013\u2014]|\s-")
 _CLAUSE_BOUNDARY = regex.compile(r"[,;.!?…:¿¡()\[\]\u2013\u2014\u060c\u061f]")
 _MIN_TITLE_WORD_COUNT = 4
 _MIN_TITLE_CAPITAL_SHARE = 0.75
@@ -33,6 +33,20 @@ class Word:
     end: int
     is_clause_start: bool
     is_capital_distinctive: bool
+
+
+def compile_hyphen_splitting_pattern(
+    bound_prefixes: str = r"\p{L}", bound_suffixes: str = r"\p{L}"
+) -> regex.Pattern[str]:
+    """Return a word pattern that splits compounds at a hyphen.
+
+    A hyphen stays inside the word after a number, after one of `bound_prefixes` and before one of
+    `bound_suffixes`; the defaults are single letters, as in e-mail.
+    """
+    bound_hyphen = rf"(?<=\d|\b(?:{bound_prefixes})){HYPHEN}|{HYPHEN}(?=\d|(?:{bound_suffixes})\b)"
+    return regex.compile(
+        rf"{NUMBER}|{LETTERS}(?:(?:{APOSTROPHE}|{bound_hyphen}){LETTERS})*", regex.IGNORECASE
+    )
 
 
 def split_words(text: str, word_pattern: regex.Pattern[str]) -> list[Word]:
