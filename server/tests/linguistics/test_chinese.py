@@ -45,7 +45,7 @@ def test_a_phrase_that_is_no_dictionary_word_is_split():
         ("你买什么东西？", "东西", "dōng xi"),
         ("这个很便宜。", "便宜", "pián yi"),
         ("我不是老师。", "不是", "bù shì"),
-        ("快出来！", "出来", "chū lai"),
+        ("快出来！", "出来", "chū lái"),
         ("你去哪儿？", "哪儿", "nǎr"),
     ],
 )

@@ -41,7 +41,7 @@ def apply_level_lists(
             LevelListEntry.lang == lang, LevelListEntry.lemma_key == any_(literal(list(keys), ARRAY(Text)))
         )
     )
-    levels = {key: level for key, level in rows}
+    levels = {row.lemma_key: row.level for row in rows}
     if not levels:
         return [list(tokens) for tokens in token_lists]
     return [[_apply_level(token, lang, levels) for token in tokens] for tokens in token_lists]

@@ -48,7 +48,9 @@ _STANDALONE_READINGS = {
     "挣": "zhèng",
 }
 # Characters with two common readings as a word, which the neighbouring words do not settle.
-_AMBIGUOUS_CHARACTERS = frozenset("数空弹调背倒转假量系藏盛挑扇散卷吐朝曾乐应处传缝磨冲担晕涨划待儿")
+_AMBIGUOUS_CHARACTERS = frozenset(
+    "数空弹调背倒转假量系藏盛挑扇散卷吐朝曾乐应处传缝磨冲担晕涨划待儿拽幢掺率炸佛曲拧闷铺露"
+)
 
 
 def get_syllables(words: list[TaggedWord], index: int) -> tuple[str, ...]:

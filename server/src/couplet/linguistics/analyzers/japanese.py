@@ -89,12 +89,12 @@ def _is_ending(morphemes: list[Morpheme], start: int, index: int) -> bool:
         return tags[1] in {"接続助詞", "副助詞"} and morpheme.surface() in _CONJUNCTIVE_ENDINGS
     if tags[1] == "助動詞語幹":
         # The suffix of appearance: 高そう, 降りそう.
-        return morpheme.surface() == "そう" and previous_tags[5].startswith(("語幹", "連用形"))
+        return bool(morpheme.surface() == "そう" and previous_tags[5].startswith(("語幹", "連用形")))
     # The negative of an adjective or of the copula: 高くない, じゃない.
     is_negatable = previous.surface() == "じゃ" or (
         previous_tags[0] != "動詞" and previous.surface().endswith("く")
     )
-    return is_negatable and morpheme.dictionary_form() == "ない"
+    return bool(is_negatable and morpheme.dictionary_form() == "ない")
 
 
 def _create_token(morphemes: list[Morpheme], indexes: range, lemmatizer: JapaneseLemmatizer) -> Token:

@@ -103,7 +103,7 @@ def _match_runs(runs: list[str], reading: str, kanji_pattern: str) -> tuple[str,
 
 
 def _is_number(morpheme: Morpheme) -> bool:
-    return morpheme.part_of_speech()[1] == "数詞" or morpheme.surface() == "何"
+    return "数詞" in morpheme.part_of_speech() or morpheme.surface() in {"何", "幾"}
 
 
 def _is_counter(morpheme: Morpheme) -> bool:
