@@ -4,7 +4,7 @@ from collections.abc import Callable, Mapping
 from typing import Any
 
 from couplet.providers.language_model import LanguageModelUnavailableError, Prompt, ResponseT
-from dev.demo.loader import Line, find_line
+from dev.demo.loader import Line, find_line, load_scripts
 
 
 def find_explained_line(data: Mapping[str, Any]) -> Line | None:
@@ -25,9 +25,22 @@ def find_grammar(data: Mapping[str, Any]) -> object | None:
     return {"items": [item.model_dump() for item in line.grammar]} if line and line.grammar else None
 
 
+def find_translation(data: Mapping[str, Any]) -> object | None:
+    translations = {
+        line.text: line.translation
+        for script in load_scripts().values()
+        if (script.language, script.translation_language) == (data["lang"], data["native_lang"])
+        for line in script.lines
+    }
+    if not all(text in translations for text in data["lines"].values()):
+        return None
+    return {key: {"source": text, "translation": translations[text]} for key, text in data["lines"].items()}
+
+
 RESPONSE_FINDERS: dict[str, Callable[[Mapping[str, Any]], object | None]] = {
     "meaning": find_meaning,
     "grammar": find_grammar,
+    "translation": find_translation,
 }
 """By prompt name, a function from the prompt's data to the response, or to None if there is none."""
 

@@ -1,0 +1,1 @@
+"""Jobs that generate subtitle tracks: speech recognition and transcript translation."""

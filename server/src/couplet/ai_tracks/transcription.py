@@ -1,0 +1,59 @@
+"""One step of AI subtitles: transcribes the next chunk of audio."""
+
+import time
+from functools import lru_cache
+
+from couplet.ai_tracks.audio import read_audio_chunk
+from couplet.ai_tracks.segments import convert_segments
+from couplet.ai_tracks.service import check_duration
+from couplet.ai_tracks.steps import StepResult
+from couplet.providers.speech_recognizer import SpeechChunk, SpeechRecognizerUnavailableError
+from couplet.providers.video_source import MediaLocation, VideoSource, VideoSourceError
+from couplet.runtime import Runtime
+from couplet.subtitles.captions import CaptionSet
+from couplet.subtitles.ingestion import prepare_cues
+from couplet.subtitles.models import SubtitleTrack
+from couplet.videos.service import get_video
+
+# The first chunk is short so that the first lines arrive soon.
+FIRST_CHUNK_MS = 30_000
+CHUNK_MS = 120_000
+LOCATION_LIFETIME_SECONDS = 3600
+TRUNCATION_TOLERANCE_MS = 30_000
+
+
+@lru_cache(maxsize=64)
+def locate_audio(source: VideoSource, video_id: str, period_index: int) -> MediaLocation:
+    """Ask the source once per video and `period_index`, since the URL that it signs expires."""
+    return source.locate_audio(video_id)
+
+
+def transcribe_next_chunk(runtime: Runtime, track: SubtitleTrack) -> StepResult:
+    recognizer = runtime.providers.speech_recognizer
+    if recognizer is None:
+        raise SpeechRecognizerUnavailableError("SPEECH_RECOGNITION_URL is not set on this worker")
+    with runtime.create_session() as session:
+        duration_ms = get_video(session, track.video_id).duration_sec * 1000
+
+    start_ms = track.resume_position_ms
+    period_index = int(time.time() // LOCATION_LIFETIME_SECONDS)
+    try:
+        location = locate_audio(runtime.providers.video_source, track.video_id, period_index)
+        audio = read_audio_chunk(location, start_ms, CHUNK_MS if start_ms else FIRST_CHUNK_MS)
+        end_ms = start_ms + audio.duration_ms
+        if audio.is_last and end_ms < duration_ms - TRUNCATION_TOLERANCE_MS:
+            raise VideoSourceError("source_failed", f"The audio ended at {end_ms} of {duration_ms} ms")
+    except VideoSourceError:
+        locate_audio.cache_clear()
+        raise
+    # The source reports no duration for some videos, so the limit also applies to the audio itself.
+    check_duration(start_ms // 1000)
+
+    segments = []
+    if audio.find_audible_range(0, audio.duration_ms):
+        chunk = SpeechChunk(track.video_id, start_ms, end_ms, audio.encode_wav())
+        segments = recognizer.transcribe_chunk(chunk, track.lang)
+    cues = prepare_cues(
+        CaptionSet(convert_segments(segments, audio, track.lang), is_automatic=True), track.lang
+    )
+    return StepResult(cues, end_ms, progress=end_ms / max(duration_ms, end_ms, 1), is_last=audio.is_last)
