@@ -78,6 +78,6 @@ export async function upsertRows<Row extends Record<string, SqlValue | boolean>>
   }
 }
 
-function toSqlValue(value: SqlValue | boolean): SqlValue {
+function toSqlValue(value: SqlValue | boolean = null): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value;
 }

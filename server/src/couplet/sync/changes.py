@@ -1,9 +1,16 @@
-"""Reads the records that changed after a cursor, one page at a time."""
+"""Reads the records that changed after a cursor, one page at a time.
 
-from typing import Any
+PostgreSQL renders a page as JSON in one statement, because building a Python object per record would
+dominate a restore. The statement is derived from the record schemas.
+"""
+
+from itertools import chain
+from typing import Any, get_args
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from pydantic import BaseModel
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ColumnElement, Text, bindparam, func, literal_column, select, union_all
 from sqlalchemy.orm import Session
 
 from couplet.sync.models import Setting, SyncedRecord, Tombstone
@@ -17,8 +24,7 @@ from couplet.vocabulary.models import (
     Word,
     WordContext,
 )
-
-PAGE_SIZE = 2000
+from couplet.vocabulary.schemas import CardRecord
 
 MODELS_BY_FIELD: dict[str, type[SyncedRecord]] = {
     "tombstones": Tombstone,
@@ -33,41 +39,66 @@ MODELS_BY_FIELD: dict[str, type[SyncedRecord]] = {
 }
 
 
-def find_page_end(session: Session, user_id: UUID, cursor: int, latest_version: int) -> int:
-    """Return the version of the last record on the page after `cursor`."""
-    if latest_version - cursor <= PAGE_SIZE:
-        return latest_version
-    versions = union_all(
+def build_json_object(values_by_field: dict[str, ColumnElement[Any]]) -> ColumnElement[Any]:
+    pairs = [(literal_column(f"'{to_camel(name)}'", Text), value) for name, value in values_by_field.items()]
+    return func.json_build_object(*chain.from_iterable(pairs))
+
+
+def build_record(model: type[SyncedRecord], schema: type[BaseModel]) -> ColumnElement[Any]:
+    return build_json_object(
+        {
+            name: build_record(model, CardRecord) if name == "card" else getattr(model, name)
+            for name in schema.model_fields
+        }
+    )
+
+
+def build_cursor_condition(model: type[SyncedRecord]) -> ColumnElement[bool]:
+    return (model.user_id == bindparam("user_id")) & (model.version > bindparam("cursor"))
+
+
+def build_record_list(field_name: str, model: type[SyncedRecord]) -> ColumnElement[Any]:
+    [schema] = get_args(Changes.model_fields[field_name].annotation)
+    records = func.coalesce(func.json_agg(build_record(model, schema)), literal_column("'[]'"))
+    is_on_page = build_cursor_condition(model) & (model.version <= bindparam("page_end"))
+    return select(records).where(is_on_page).scalar_subquery()
+
+
+CHANGES_QUERY = select(
+    build_json_object({name: build_record_list(name, model) for name, model in MODELS_BY_FIELD.items()}).cast(
+        Text
+    )
+)
+
+PAGE_END_QUERY = (
+    union_all(
         *(
             select(model.version)
-            .where(model.user_id == user_id, model.version > cursor)
+            .where(build_cursor_condition(model))
             .order_by(model.version)
-            .limit(PAGE_SIZE)
+            .limit(bindparam("page_size"))
             for model in MODELS_BY_FIELD.values()
         )
     )
-    page_end: int | None = session.scalar(versions.order_by("version").offset(PAGE_SIZE - 1).limit(1))
+    .order_by("version")
+    .offset(bindparam("last_index"))
+    .limit(1)
+)
+
+NO_CHANGES_JSON = Changes.model_validate(dict.fromkeys(MODELS_BY_FIELD, ())).model_dump_json(by_alias=True)
+
+
+def find_page_end(session: Session, user_id: UUID, cursor: int, latest_version: int, page_size: int) -> int:
+    """Return the version of the last record on the page after `cursor`."""
+    if latest_version - cursor <= page_size:
+        return latest_version
+    parameters = {"user_id": user_id, "cursor": cursor, "page_size": page_size, "last_index": page_size - 1}
+    page_end: int | None = session.scalar(PAGE_END_QUERY, parameters)
     return page_end or latest_version
 
 
-def load_rows(
-    session: Session, model: type[SyncedRecord], user_id: UUID, cursor: int, page_end: int
-) -> list[dict[str, Any]]:
-    """Load plain rows, which are several times faster to load than ORM objects."""
+def get_changes_json(session: Session, user_id: UUID, cursor: int, page_end: int) -> str:
+    """Return the records whose version is above `cursor` and at most `page_end`, as `Changes` JSON."""
     if page_end <= cursor:
-        return []
-    columns = [column for column in model.__table__.columns if column.name != "user_id"]
-    result = session.execute(
-        select(*columns).where(model.user_id == user_id, model.version > cursor, model.version <= page_end)
-    )
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
-
-
-def get_changes(session: Session, user_id: UUID, cursor: int, page_end: int) -> Changes:
-    rows = {
-        field_name: load_rows(session, model, user_id, cursor, page_end)
-        for field_name, model in MODELS_BY_FIELD.items()
-    }
-    rows["words"] = [{**row, "card": row} for row in rows["words"]]
-    return Changes.model_validate(rows)
+        return NO_CHANGES_JSON
+    return session.scalars(CHANGES_QUERY, {"user_id": user_id, "cursor": cursor, "page_end": page_end}).one()

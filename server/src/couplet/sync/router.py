@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from couplet.auth.dependencies import CurrentUser
 from couplet.dependencies import CurrentRuntime, DatabaseSession
@@ -8,10 +8,11 @@ from couplet.sync.service import sync_device
 router = APIRouter(tags=["sync"])
 
 
-@router.post("/sync")
+@router.post("/sync", response_model=SyncResponse)
 def sync_changes(
     request: SyncRequest, user: CurrentUser, session: DatabaseSession, runtime: CurrentRuntime
-) -> SyncResponse:
-    response = sync_device(session, user.id, request, runtime.get_now())
+) -> Response:
+    """Apply the device's operations and return one page of the changes after its cursor."""
+    body = sync_device(session, user.id, request, runtime.get_now())
     session.commit()
-    return response
+    return Response(body, media_type="application/json")

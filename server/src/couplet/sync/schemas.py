@@ -18,6 +18,7 @@ from couplet.vocabulary.schemas import (
 )
 
 MAX_OPERATION_COUNT = 500
+MAX_PAGE_SIZE = 2000
 
 Cursor = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
 
@@ -47,6 +48,7 @@ class SyncRequest(ApiModel):
     operations: list[Annotated[Operation, WrapValidator(capture_validation_error)]] = Field(
         max_length=MAX_OPERATION_COUNT
     )
+    page_size: int = Field(default=MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
 class TombstoneRecord(ApiModel):
@@ -66,9 +68,12 @@ class Changes(ApiModel):
     settings: list[SettingRecord]
 
 
-class SyncResponse(ApiModel):
+class SyncSummary(ApiModel):
     results: list[OperationResult] = Field(description="One per operation, in order")
-    changes: Changes
     cursor: Cursor | None
     has_more: bool
     server_time: Timestamp
+
+
+class SyncResponse(SyncSummary):
+    changes: Changes

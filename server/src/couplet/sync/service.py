@@ -6,17 +6,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+import orjson
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from couplet.errors import InvalidInputError
 from couplet.sync import operations
 from couplet.sync.batch import TOMBSTONE_KINDS, RecordBatch, RecordKey
-from couplet.sync.changes import find_page_end, get_changes
+from couplet.sync.changes import find_page_end, get_changes_json
 from couplet.sync.merge_settings import set_setting
 from couplet.sync.models import ClampedOperation, SyncedRecord, Tombstone
 from couplet.sync.operations import Operation
-from couplet.sync.schemas import InvalidOperation, OperationResult, SyncRequest, SyncResponse
+from couplet.sync.schemas import InvalidOperation, OperationResult, SyncRequest, SyncSummary
 from couplet.vocabulary import merge_activity, merge_words
 from couplet.vocabulary.models import (
     KnownWord,
@@ -127,21 +128,27 @@ def apply_operations(
     return results
 
 
-def sync_device(session: Session, user_id: UUID, request: SyncRequest, now: datetime) -> SyncResponse:
+def sync_device(session: Session, user_id: UUID, request: SyncRequest, now: datetime) -> bytes:
+    """Return `SyncResponse` JSON."""
     batch = RecordBatch(session, user_id)
     # A cursor ahead of the counter means that the database was restored from a backup.
     cursor = request.cursor if request.cursor and request.cursor <= batch.state.version else 0
     results = apply_operations(batch, request.operations, now)
     latest_version = batch.state.version
     is_upload_only = request.cursor is None
-    page_end = cursor if is_upload_only else find_page_end(session, user_id, cursor, latest_version)
-    return SyncResponse(
+    page_end = (
+        cursor
+        if is_upload_only
+        else find_page_end(session, user_id, cursor, latest_version, request.page_size)
+    )
+    summary = SyncSummary(
         results=results,
-        changes=get_changes(session, user_id, cursor, page_end),
         cursor=None if is_upload_only else page_end,
         has_more=page_end < latest_version,
         server_time=max(to_timestamp(now), batch.state.latest_timestamp),
     )
+    changes = orjson.Fragment(get_changes_json(session, user_id, cursor, page_end))
+    return orjson.dumps({**summary.model_dump(by_alias=True), "changes": changes})
 
 
 def save_word_context(session: Session, user_id: UUID, new_context: NewContext, now: datetime) -> SavedWord:

@@ -35,7 +35,14 @@ class Word(SyncedRecord):
 
 
 def create_word_reference() -> ForeignKeyConstraint:
-    return ForeignKeyConstraint(["user_id", "word_id"], [Word.user_id, Word.id], ondelete="CASCADE")
+    """The check is deferred because one flush inserts a word and its rows in no defined order."""
+    return ForeignKeyConstraint(
+        ["user_id", "word_id"],
+        [Word.user_id, Word.id],
+        ondelete="CASCADE",
+        deferrable=True,
+        initially="DEFERRED",
+    )
 
 
 class WordContext(SyncedRecord):
