@@ -13,11 +13,13 @@ from dev.mailer import LogMailer
 from dev.mailer import router as mailer_router
 from dev.player_stand_in import router as player_router
 from dev.receipt_verifier import FakeReceiptVerifier
+from dev.speech_recognizer import DemoSpeechRecognizer
+from dev.video_copies import CopyingVideoSource
+from dev.video_copies import router as video_copies_router
 from dev.video_loading import load_local_videos
 from dev.video_routes import router as video_router
-from dev.video_source import LocalVideoSource
 
-DEV_ROUTERS: list[APIRouter] = [player_router, mailer_router, video_router]
+DEV_ROUTERS: list[APIRouter] = [player_router, mailer_router, video_router, video_copies_router]
 
 
 class DevSettings(Settings):
@@ -32,9 +34,10 @@ def create_dev_runtime() -> Runtime:
     providers = create_production_providers(settings)
     providers.mailer = LogMailer()
     providers.language_model = providers.language_model or DemoLanguageModel()
+    providers.speech_recognizer = providers.speech_recognizer or DemoSpeechRecognizer()
     providers.receipt_verifier = FakeReceiptVerifier()
     video_directories = [path for path in (VIDEO_DIRECTORY, settings.dev_video_directory) if path]
-    providers.video_source = LocalVideoSource(video_directories, providers.video_source)
+    providers.video_source = CopyingVideoSource(video_directories, providers.video_source)
     return create_runtime(settings, providers)
 
 

@@ -72,7 +72,7 @@ def request_translation(
 
 
 def lock_video_for_job(session: Session, user_id: UUID, video_id: str, now: datetime) -> Video:
-    """Lock the user, to count their jobs exactly, and the video, so that concurrent requests share one job."""
+    """Lock the user, to count their jobs exactly, and the video, so that requests share one job."""
     require_premium(session, user_id, now)
     lock_user(session, user_id)
     video = lock_video(session, get_video(session, video_id).id)

@@ -1,6 +1,7 @@
 """One step of AI subtitles: transcribes the next chunk of audio."""
 
 import time
+from collections.abc import Callable
 from functools import lru_cache
 
 from couplet.ai_tracks.audio import read_audio_chunk
@@ -8,7 +9,7 @@ from couplet.ai_tracks.segments import convert_segments
 from couplet.ai_tracks.service import check_duration
 from couplet.ai_tracks.steps import StepResult
 from couplet.providers.speech_recognizer import SpeechChunk, SpeechRecognizerUnavailableError
-from couplet.providers.video_source import MediaLocation, VideoSource, VideoSourceError
+from couplet.providers.video_source import MediaLocation, VideoSourceError
 from couplet.runtime import Runtime
 from couplet.subtitles.captions import CaptionSet
 from couplet.subtitles.ingestion import prepare_cues
@@ -23,9 +24,9 @@ TRUNCATION_TOLERANCE_MS = 30_000
 
 
 @lru_cache(maxsize=64)
-def locate_audio(source: VideoSource, video_id: str, period_index: int) -> MediaLocation:
+def locate_audio(locate: Callable[[str], MediaLocation], video_id: str, period_index: int) -> MediaLocation:
     """Ask the source once per video and `period_index`, since the URL that it signs expires."""
-    return source.locate_audio(video_id)
+    return locate(video_id)
 
 
 def transcribe_next_chunk(runtime: Runtime, track: SubtitleTrack) -> StepResult:
@@ -38,7 +39,7 @@ def transcribe_next_chunk(runtime: Runtime, track: SubtitleTrack) -> StepResult:
     start_ms = track.resume_position_ms
     period_index = int(time.time() // LOCATION_LIFETIME_SECONDS)
     try:
-        location = locate_audio(runtime.providers.video_source, track.video_id, period_index)
+        location = locate_audio(runtime.providers.video_source.locate_audio, track.video_id, period_index)
         audio = read_audio_chunk(location, start_ms, CHUNK_MS if start_ms else FIRST_CHUNK_MS)
         end_ms = start_ms + audio.duration_ms
         if audio.is_last and end_ms < duration_ms - TRUNCATION_TOLERANCE_MS:
