@@ -11,6 +11,8 @@ from sqlalchemy.orm import Session, aliased
 from couplet.errors import NotFoundError
 from couplet.linguistics.languages import TARGET_LANGUAGES
 from couplet.subtitles.models import Cue, SubtitleTrack
+from couplet.subtitles.sentences import MAX_CUES_PER_SENTENCE
+from couplet.subtitles.text import join_texts
 
 RequestedCue = aliased(Cue)
 SENTENCE_QUERY = (
@@ -19,12 +21,10 @@ SENTENCE_QUERY = (
     .join(SubtitleTrack, SubtitleTrack.id == RequestedCue.track_id)
     .join(Cue, (Cue.track_id == RequestedCue.track_id) & (Cue.sentence_index == RequestedCue.sentence_index))
     .where(RequestedCue.track_id == bindparam("track_id"), RequestedCue.index == bindparam("cue_index"))
+    # This range lets the primary key bound the scan.
+    .where(Cue.index.between(RequestedCue.sentence_index, RequestedCue.index + MAX_CUES_PER_SENTENCE))
     .order_by(Cue.index)
 )
-
-
-def join_texts(texts: Sequence[str], lang: str) -> str:
-    return ("" if lang in ("ja", "zh", "th") else " ").join(texts)
 
 
 @dataclass(frozen=True)

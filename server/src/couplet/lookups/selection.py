@@ -6,9 +6,10 @@ from sqlalchemy.orm import Session
 
 from couplet.dictionary.terms import Term, TokenizedText, build_term, slice_utf16
 from couplet.errors import InvalidInputError
-from couplet.explanations.sentences import CueSentence, join_texts, load_cue_sentence
+from couplet.explanations.sentences import CueSentence, load_cue_sentence
 from couplet.linguistics.tokens import Token
 from couplet.lookups.schemas import LookupRequest
+from couplet.subtitles.text import join_texts
 
 
 @dataclass(frozen=True)

@@ -13,6 +13,7 @@ from couplet.providers.language_model import (
     Prompt,
     ResponseT,
 )
+from couplet.providers.openai_api import create_api_client
 from couplet.settings import Settings
 
 MAX_ATTEMPTS = 2
@@ -44,12 +45,8 @@ class MalformedContentError(InvalidModelResponseError):
 
 class HttpLanguageModel:
     def __init__(self, settings: Settings) -> None:
-        api_key = settings.language_model_api_key
         self.model_name = settings.language_model_name
-        self.client = httpx.Client(
-            base_url=str(settings.language_model_url).rstrip("/").removesuffix("/v1"),
-            headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else None,
-        )
+        self.client = create_api_client(settings.language_model_url, settings.language_model_api_key)
 
     def generate_response(
         self, prompt: Prompt, response_type: type[ResponseT], timeout_seconds: float
