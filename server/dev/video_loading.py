@@ -8,10 +8,12 @@ from couplet.errors import CoupletError
 from couplet.linguistics.languages import TARGET_LANGUAGES
 from couplet.runtime import Runtime
 from couplet.subtitles.fetching import import_captions
-from couplet.videos.language_tags import get_base_language
 from couplet.videos.models import TOPICS, Video
 from couplet.videos.service import store_metadata
 from dev.video_source import LocalVideo, LocalVideoSource
+
+# Each analyzer takes seconds to load, so a worker ingests other tracks when a learner first opens them.
+PRELOADED_LANGS = ("es", "en")
 
 logger = logging.getLogger(__name__)
 
@@ -40,6 +42,6 @@ def load_local_video(runtime: Runtime, local_video: LocalVideo) -> None:
         video.is_in_catalog = video.lang in TARGET_LANGUAGES
         video.topics = [topic for topic in TOPICS if topic in (info.get("tags") or ())]
         video.shelf_override = info.get("shelf")
-    for lang in {get_base_language(listing.language_tag) for listing in metadata.captions}:
-        if lang in TARGET_LANGUAGES:
-            import_captions(runtime, metadata, lang)
+        video.has_captions = video.lang in video.caption_langs
+    for lang in PRELOADED_LANGS:
+        import_captions(runtime, metadata, lang)

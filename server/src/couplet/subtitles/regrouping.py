@@ -22,7 +22,8 @@ IMBALANCE_PENALTY = 1500
 
 # Automatic Japanese and Korean have almost no punctuation, but their polite verb endings end a sentence.
 POLITE_ENDING = re.compile(
-    r"(?:ます|ました|ません|ましょう|です|でした|でしょう|ください)[かねよ]*$|(?:니다|[어아에예세네해]요|죠) $"
+    r"(?:ます|ました|ません|ましょう|です|でした|でしょう|ください)[かねよ]*$"
+    r"|(?:니다|[어아에예세네해]요|죠) $"
 )
 # Japanese connectives and endings that continue the sentence after a polite ending.
 CONTINUATION = re.compile(r"(?:が|けど|けれども?|から|ので|し|と|って|でした|[かねよ]+)[、。？]?$")
