@@ -12,7 +12,7 @@ from couplet.settings import Settings
 def create_production_providers(settings: Settings) -> Providers:
     return Providers(
         mailer=SmtpMailer(settings),
-        video_source=YtDlpVideoSource(settings),
+        video_source=YtDlpVideoSource(),
         recording_source=HttpRecordingSource(settings),
         language_model=HttpLanguageModel(settings) if settings.language_model_url else None,
         speech_recognizer=HttpSpeechRecognizer(settings) if settings.speech_recognition_url else None,

@@ -21,7 +21,6 @@ from couplet.providers.video_source import (
     VideoUnavailableError,
 )
 from couplet.providers.video_source_metadata import Info, convert_info
-from couplet.settings import Settings
 
 SOCKET_TIMEOUT_SECONDS = 15
 AUDIO_FORMAT = "bestaudio[protocol=https]/best[protocol=https]"
@@ -66,7 +65,7 @@ class MessageCollector:
 
 
 class YtDlpVideoSource:
-    def __init__(self, settings: Settings, create_client: Callable[[Any], Any] = YoutubeDL) -> None:
+    def __init__(self, create_client: Callable[[Any], Any] = YoutubeDL) -> None:
         self.create_client = create_client
 
     def fetch_metadata(self, video_id: str) -> VideoMetadata:
