@@ -20,6 +20,7 @@ import { ReviewSettingsScreen } from '@/src/components/settings/ReviewSettingsSc
 import { SubscriptionScreen } from '@/src/components/settings/SubscriptionScreen';
 import { SubtitleSettingsScreen } from '@/src/components/settings/SubtitleSettingsScreen';
 import { SignInAgainScreen } from '@/src/components/sign-in/SignInAgainScreen';
+import { ExportScreen } from '@/src/components/words/ExportScreen';
 import { WordDetailScreen } from '@/src/components/words/WordDetailScreen';
 import { motion } from '@/src/theme';
 import type { RootStackParams } from '@/src/utils/routes';
@@ -45,6 +46,7 @@ export function MainNavigator() {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="KnownWords" component={KnownWordsScreen} />
         <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="TargetLanguageSettings" component={TargetLanguageSettingsScreen} />
         <Stack.Screen name="NativeLanguageSettings" component={NativeLanguageSettingsScreen} />
         <Stack.Screen name="InterfaceLanguageSettings" component={InterfaceLanguageScreen} />

@@ -28,6 +28,7 @@ export const mainLinking: LinkingOptions<RootStackParams> = {
       KnownWords: 'known-words',
       ReviewSession: 'review/session',
       WordDetail: 'words/:wordId',
+      Export: 'export',
       Paywall: `premium/:reason(${PAYWALL_REASONS.join('|')})`,
       TargetLanguageSettings: 'settings/target-language',
       NativeLanguageSettings: 'settings/native-language',

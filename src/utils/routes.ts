@@ -29,6 +29,7 @@ export type RootStackParams = {
   KnownWords: undefined;
   ReviewSession: undefined;
   WordDetail: { wordId: string };
+  Export: undefined;
   Paywall: { reason: PaywallReason };
   SignIn: undefined;
   TargetLanguageSettings: undefined;

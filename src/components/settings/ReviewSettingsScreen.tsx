@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderSettings } from '@/src/components/review/ReminderSettings';
 import { AppText, ListRow, ListSection, NavigationHeader, Screen } from '@/src/components/ui';
 import { useFormatters } from '@/src/i18n/useFormatters';
 import { DESIRED_RETENTION_RANGE } from '@/src/storage/settingsSchema';
@@ -63,6 +64,8 @@ export function ReviewSettingsScreen() {
           />
         </View>
       </ListSection>
+
+      <ReminderSettings />
     </Screen>
   );
 }
