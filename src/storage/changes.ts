@@ -28,9 +28,11 @@ async function applyTombstones(
   await transaction.run(`DELETE FROM contexts WHERE id ${IN_JSON_ARRAY}`, [
     JSON.stringify(getIds('context')),
   ]);
+  const logIds = getIds('reviewLog');
+  if (logIds.length === 0) return [];
   const deletedLogs = await transaction.getAll<{ wordId: string }>(
     `DELETE FROM reviewLogs WHERE id ${IN_JSON_ARRAY} RETURNING wordId`,
-    [JSON.stringify(getIds('reviewLog'))],
+    [JSON.stringify(logIds)],
   );
   return deletedLogs.map(({ wordId }) => wordId);
 }

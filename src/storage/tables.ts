@@ -33,13 +33,12 @@ const CONTEXT_COLUMNS = [
 
 // prettier-ignore
 const REVIEW_LOG_COLUMNS = [
-  'wordId', 'rating', 'reviewedAt', 'reviewedOn', 'elapsedDays', 'scheduledDays', 'dueAt',
-  'isRevoked',
+  'rating', 'reviewedAt', 'reviewedOn', 'elapsedDays', 'scheduledDays', 'dueAt', 'isRevoked',
 ] as const;
 
 export const SELECT_WORDS = `SELECT id, ${WORD_COLUMNS.join(', ')} FROM words`;
 export const SELECT_CONTEXTS = `SELECT id, ${CONTEXT_COLUMNS.join(', ')} FROM contexts`;
-export const SELECT_REVIEW_LOGS = `SELECT id, ${REVIEW_LOG_COLUMNS.join(', ')} FROM reviewLogs`;
+export const SELECT_REVIEW_LOGS = `SELECT id, wordId, ${REVIEW_LOG_COLUMNS.join(', ')} FROM reviewLogs`;
 
 export function parseWordRow({ id, language, lemma, note, createdAt, ...card }: WordRow): Word {
   return { id, language, lemma, note, createdAt, card };
@@ -84,7 +83,11 @@ export async function putReviewLogs(
 ): Promise<void> {
   await upsertRows(
     transaction,
-    { name: 'reviewLogs', keyColumns: ['id'], valueColumns: [...REVIEW_LOG_COLUMNS, 'checksum'] },
+    {
+      name: 'reviewLogs',
+      keyColumns: ['wordId', 'id'],
+      valueColumns: [...REVIEW_LOG_COLUMNS, 'checksum'],
+    },
     logs.map((log) => ({ ...log, checksum: getLogChecksum(log.id) })),
   );
 }

@@ -2,7 +2,7 @@ import type { TargetLanguage } from '@/src/utils/languages';
 
 import type { LearnerStore } from './learnerStore';
 import type { CardState, Word, WordContext } from './records';
-import { findRow, IN_JSON_ARRAY } from './sql';
+import { findRow, getRow, IN_JSON_ARRAY } from './sql';
 import type { SqlReader, SqlValue } from './sqlDriver';
 import { parseWordRow, SELECT_CONTEXTS, SELECT_WORDS, type WordRow } from './tables';
 import { foldSearchText } from './text';
@@ -24,6 +24,8 @@ export type WordSearch = { language: TargetLanguage; search?: string };
 export type WordPageCursor = Pick<Word, 'createdAt' | 'id'>;
 
 export type WordPage = { words: WordDetail[]; nextCursor: WordPageCursor | null };
+
+const CARD_STATES: readonly CardState[] = ['new', 'learning', 'review', 'relearning'];
 
 const STATE_CONDITIONS: Record<StateFilter, string> = {
   all: 'TRUE',
@@ -102,18 +104,19 @@ export function getWordPage(
   });
 }
 
-export async function countCardsByState(
+export function countCardsByState(
   reader: SqlReader,
   query: WordSearch,
 ): Promise<Record<CardState, number>> {
   const [searchCondition, parameters] = buildSearchCondition(query);
-  const rows = await reader.getAll<{ state: CardState; cardCount: number }>(
-    `SELECT state, count(*) AS cardCount FROM words WHERE ${searchCondition} GROUP BY +state`,
+  const columns = CARD_STATES.map(
+    (state) => `count(*) FILTER (WHERE state = '${state}') AS ${state}`,
+  );
+  return getRow(
+    reader,
+    `SELECT ${columns.join(', ')} FROM words WHERE ${searchCondition}`,
     parameters,
   );
-  const counts = { new: 0, learning: 0, review: 0, relearning: 0 };
-  for (const { state, cardCount } of rows) counts[state] = cardCount;
-  return counts;
 }
 
 export async function getWordCounts(

@@ -20,7 +20,8 @@ function formatUtcDate(timestamp: number): LocalDate {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
-function convertWallTimeToTimestamp(clock: Clock, wallTime: number): number {
+/** `wallTime` is a local date and time, encoded as if it were UTC. */
+export function convertWallTimeToTimestamp(clock: Clock, wallTime: number): number {
   // The second evaluation corrects for an offset transition between the estimate and the result.
   const estimate = wallTime - clock.getUtcOffsetMs(wallTime);
   return wallTime - clock.getUtcOffsetMs(estimate);

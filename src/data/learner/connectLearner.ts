@@ -24,7 +24,6 @@ export function connectLearner({ userId, store, api, queryClient }: Options) {
   const syncEngine = createSyncEngine({
     store,
     transport: createSyncTransport(api),
-    isUnauthorizedError: (error) => error instanceof ApiError && error.status === 401,
     onError: reportLearnerError,
   });
   const learner: Learner = { userId, store, syncEngine };

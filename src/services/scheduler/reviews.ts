@@ -101,7 +101,10 @@ export function undoReview(
   { id: logId, wordId }: Pick<ReviewLog, 'id' | 'wordId'>,
 ): Promise<void> {
   return store.write(async (transaction) => {
-    await transaction.run('UPDATE reviewLogs SET isRevoked = 1 WHERE id = ?', [logId]);
+    await transaction.run('UPDATE reviewLogs SET isRevoked = 1 WHERE wordId = ? AND id = ?', [
+      wordId,
+      logId,
+    ]);
     await transaction.run('UPDATE reviewActivities SET isRevoked = 1 WHERE id = ?', [logId]);
     transaction.change.topics.add('activity');
     const word = await findWord(transaction, wordId);

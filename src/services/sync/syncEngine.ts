@@ -1,6 +1,7 @@
+import { ApiError } from '@/src/data/apiError';
 import type { LearnerStore } from '@/src/storage/learnerStore';
 
-import { runSyncRound, type SyncTransport } from './syncRound';
+import { type SyncTransport, syncUntilComplete } from './syncRound';
 
 /** `retrying` follows a failed attempt; `paused` follows a 401 and lasts until `syncNow`. */
 export type SyncEngineState = 'idle' | 'syncing' | 'retrying' | 'paused';
@@ -16,7 +17,6 @@ export type SyncEngine = {
 export type SyncEngineOptions = {
   store: LearnerStore;
   transport: SyncTransport;
-  isUnauthorizedError(error: unknown): boolean;
   onError(error: unknown): void;
 };
 
@@ -33,15 +33,15 @@ function getRetryDelay(failureCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
-/** Decides when to sync. At most one request is in flight. */
+/** Decides when to sync. At most one attempt runs at a time; closing the store ends it. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { store, transport, isUnauthorizedError, onError } = options;
+  const { store, transport, onError } = options;
   const listeners = new Set<() => void>();
   let state: SyncEngineState = 'idle';
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let attempt: Promise<void> | null = null;
-  let isRoundRequested = false;
+  let isRepeatRequested = false;
   let isStopped = false;
 
   function setState(nextState: SyncEngineState): void {
@@ -56,7 +56,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function handleFailure(error: unknown): void {
     if (isStopped) return;
-    if (isUnauthorizedError(error)) return setState('paused');
+    if (error instanceof ApiError && error.status === 401) return setState('paused');
     failureCount += 1;
     setState('retrying');
     scheduleSync(getRetryDelay(failureCount));
@@ -68,10 +68,10 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     setState('syncing');
     try {
       do {
-        isRoundRequested = false;
-        if (!(await runSyncRound(store, transport))) isRoundRequested = true;
-        failureCount = 0;
-      } while (isRoundRequested && !isStopped);
+        isRepeatRequested = false;
+        await syncUntilComplete(store, transport);
+      } while (isRepeatRequested && !isStopped);
+      failureCount = 0;
       setState('idle');
       scheduleSync(POLL_INTERVAL_MS);
     } catch (error) {
@@ -83,7 +83,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function syncNow(): Promise<void> {
     if (isStopped) return Promise.resolve();
-    isRoundRequested = true;
+    isRepeatRequested = true;
     attempt ??= runAttempt();
     return attempt;
   }
@@ -91,7 +91,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const unsubscribeFromStore = store.subscribe(({ hasNewOperations }) => {
     if (!hasNewOperations) return;
     if (state === 'idle') scheduleSync(WRITE_DELAY_MS);
-    if (state === 'syncing') isRoundRequested = true;
+    if (state === 'syncing') isRepeatRequested = true;
   });
 
   return {

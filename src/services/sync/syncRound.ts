@@ -89,10 +89,30 @@ export async function runSyncRound(
   });
 }
 
+/** Requests the next page while the current one is being stored. */
+function addPagePrefetch(transport: SyncTransport): SyncTransport {
+  let prefetch: { cursor: number; response: Promise<SyncResponse> } | null = null;
+  return async (request) => {
+    const matchingPrefetch =
+      request.operations.length === 0 && request.cursor === prefetch?.cursor ? prefetch : null;
+    prefetch = null;
+    const response = await (matchingPrefetch?.response ?? transport(request));
+    const { hasMore, cursor } = response;
+    if (hasMore && cursor !== null) {
+      prefetch = { cursor, response: transport({ cursor, operations: [] }) };
+      // The failure is reported to the round that uses the response, if one does.
+      prefetch.response.catch(() => undefined);
+    }
+    return response;
+  };
+}
+
+/** Runs rounds until the device is up to date. A failure leaves the finished rounds stored. */
 export async function syncUntilComplete(
   store: LearnerStore,
   transport: SyncTransport,
 ): Promise<void> {
+  const prefetchingTransport = addPagePrefetch(transport);
   let isComplete = false;
-  while (!isComplete) isComplete = await runSyncRound(store, transport);
+  while (!isComplete) isComplete = await runSyncRound(store, prefetchingTransport);
 }

@@ -52,8 +52,9 @@ CREATE TABLE contexts (
 );
 CREATE INDEX contextsByWord ON contexts (wordId, meaning, searchText);
 
+-- Clustered by word and without an index on id: one B-tree keeps the restore of a history fast.
 CREATE TABLE reviewLogs (
-  id TEXT PRIMARY KEY,
+  id TEXT NOT NULL,
   wordId TEXT NOT NULL,
   rating INTEGER NOT NULL,
   reviewedAt INTEGER NOT NULL,
@@ -62,9 +63,9 @@ CREATE TABLE reviewLogs (
   scheduledDays REAL NOT NULL,
   dueAt INTEGER NOT NULL,
   isRevoked INTEGER NOT NULL,
-  checksum INTEGER NOT NULL
-);
-CREATE INDEX reviewLogsByWord ON reviewLogs (wordId, isRevoked, checksum);
+  checksum INTEGER NOT NULL,
+  PRIMARY KEY (wordId, id)
+) WITHOUT ROWID;
 
 -- Words whose card or logs changed in a sync and have not been compared with each other yet.
 CREATE TABLE unverifiedCards (wordId TEXT PRIMARY KEY) WITHOUT ROWID;
