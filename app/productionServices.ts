@@ -1,5 +1,6 @@
 import { unavailableBilling } from '@/src/services/billing/unavailableBilling';
 import { watchDeviceConnectivity } from '@/src/services/connectivity';
+import { reportError } from '@/src/services/crashReports';
 import { expoDeviceFiles } from '@/src/services/files/expoDeviceFiles';
 import { expoAudioOutput } from '@/src/services/pronunciation/expoAudioOutput';
 import { expoNotifier } from '@/src/services/reminders/expoNotifier';
@@ -16,6 +17,7 @@ export function createProductionServices(apiBaseUrl: string): Services {
     fetch: (request, init) => fetch(request, init),
     openWebSocket,
     watchConnectivity: watchDeviceConnectivity,
+    reportError,
     clock: systemClock,
     tokenStorage: secureTokenStorage,
     learnerStorage: expoLearnerStorage,

@@ -27,5 +27,6 @@ registerApp({
   ...createProductionServices(apiBaseUrl),
   ...(isBrowser && browserServices),
   billing,
+  reportError: console.error,
   player: createDevPlayerPlatform(apiBaseUrl),
 });

@@ -25,6 +25,7 @@ export function createTestServices(clock = createTestClock()) {
     fetch: api.fetch,
     openWebSocket: api.videos.openWebSocket,
     watchConnectivity: api.watchConnectivity,
+    reportError: jest.fn(),
     clock,
     tokenStorage: createMemoryTokenStorage(),
     learnerStorage: createSqlJsStorage(),

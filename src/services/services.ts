@@ -19,6 +19,8 @@ export type Services = {
   openWebSocket: OpenSocket;
   /** Reports each change of connectivity, and returns the function that unsubscribes. */
   watchConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** Records an unexpected error in the crash reports. */
+  reportError: (error: unknown) => void;
   clock: Clock;
   tokenStorage: TokenStorage;
   learnerStorage: LearnerStorage;

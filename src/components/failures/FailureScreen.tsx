@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, StateView } from '@/src/components/ui';
-import { reportError } from '@/src/services/crashReports';
+import { useServices } from '@/src/services/services';
 import { MigrationError } from '@/src/storage/migrations/migrate';
 
 type Props = { error: unknown; onRetry: () => void };
@@ -11,12 +11,13 @@ type Props = { error: unknown; onRetry: () => void };
 /** Replaces the whole app after a render error, or when the stored data cannot be opened. */
 export function FailureScreen({ error, onRetry }: Props) {
   const { t } = useTranslation();
+  const { reportError } = useServices();
   const kind = error instanceof MigrationError ? 'migration' : 'crash';
 
   useEffect(() => {
     hideSplashScreen();
     reportError(error);
-  }, [error]);
+  }, [error, reportError]);
 
   return (
     <Screen>

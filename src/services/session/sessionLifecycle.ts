@@ -9,7 +9,6 @@ import { loadSettings } from '@/src/storage/settingsStore';
 import { readStoredValue, wipeUserStorage, writeStoredValue } from '@/src/storage/userStorage';
 import { matchNativeLanguage } from '@/src/utils/languages';
 
-import { reportError } from '../crashReports';
 import type { Services } from '../services';
 import { SIGNED_OUT_SESSION, useSession, type SessionUser } from './sessionStore';
 
@@ -79,8 +78,8 @@ export async function endSession(
   useSession.setState(SIGNED_OUT_SESSION);
   await loadSettings(null, getDeviceLanguageSettings());
   // A failure here must not keep the token or the database on the device.
-  await services.notifier.replaceReminders([]).catch(reportError);
-  await services.files.deleteDownloads().catch(reportError);
+  await services.notifier.replaceReminders([]).catch(services.reportError);
+  await services.files.deleteDownloads().catch(services.reportError);
 
   if (shouldWipeData) {
     await deleteLearnerData(services.learnerStorage, user.id);
