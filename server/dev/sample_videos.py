@@ -14,10 +14,14 @@ from couplet.videos.models import Video
 LINE_DURATION_MS = 3000
 
 
-def create_video(session: Session, **columns: object) -> Video:
+def build_video(**columns: object) -> Video:
     now = datetime.now(UTC)
     defaults = {"id": token_urlsafe(8), "title": "Sample", "lang": "es", "duration_sec": 60}
-    video = Video(**defaults | {"is_in_catalog": True, "checked_at": now, "created_at": now} | columns)
+    return Video(**defaults | {"is_in_catalog": True, "checked_at": now, "created_at": now} | columns)
+
+
+def create_video(session: Session, **columns: object) -> Video:
+    video = build_video(**columns)
     session.add(video)
     session.flush()
     return video

@@ -37,7 +37,7 @@ def parse_captions(content: bytes) -> CaptionSet:
     if len(content) > MAX_FILE_BYTES:
         raise UnreadableCaptionsError(f"The caption file is larger than {MAX_FILE_BYTES:,} bytes")
     text = "\n".join(line.strip() for line in re.split(r"\r*\n|\r", decode_text(content)))
-    caption_set = parse_text(text.lstrip("\ufeff").rstrip("\x1a\0 \n"))
+    caption_set = parse_text(text.replace("\0", "").strip("\ufeff\x1a \n"))
     if any(max(caption.start_ms, caption.end_ms) > MAX_TIME_MS for caption in caption_set.captions):
         raise UnreadableCaptionsError(f"A caption's time is later than {MAX_TIME_MS // 3_600_000} hours")
     is_automatic = caption_set.is_automatic or has_automatic_timing(caption_set.captions)
@@ -45,14 +45,14 @@ def parse_captions(content: bytes) -> CaptionSet:
 
 
 def parse_text(text: str) -> CaptionSet:
-    if text.lstrip().startswith("{"):
+    if text.startswith("{"):
         try:
             return parse_json3(text)
         except ValidationError as error:
             cause = error.errors()[0]
             location = ".".join(map(str, cause["loc"])) or "document"
             raise UnreadableCaptionsError(f"Invalid json3 at {location}: {cause['msg']}") from error
-    if text.lstrip().startswith("WEBVTT"):
+    if text.startswith("WEBVTT"):
         return convert_cues(read_webvtt_cues(text))
     if TIMING_LINE.search(text):
         return convert_cues(read_srt_cues(text))
@@ -64,7 +64,7 @@ def parse_text(text: str) -> CaptionSet:
 
 def read_webvtt_cues(text: str) -> list[Caption]:
     # YouTube starts a cue's text with a line of one space, which editors save as an empty line.
-    text = re.sub(r"(-->.*\n)(\n+)(?=.)(?!(?:.*\n)?.*-->|NOTE\b)", r"\1", text.lstrip())
+    text = re.sub(r"(-->.*\n)(\n+)(?=.)(?!(?:.*\n)?.*-->|NOTE\b)", r"\1", text)
     try:
         document = webvtt.from_string(text)
     except WebVTTError as error:
@@ -77,7 +77,7 @@ def read_webvtt_cues(text: str) -> list[Caption]:
 
 def read_srt_cues(text: str) -> list[Caption]:
     # Without cue numbers, the parser takes a last line such as `1984` for the next cue's number.
-    if TIMING_LINE.match(text.lstrip()):
+    if TIMING_LINE.match(text):
         text = TIMING_LINE.sub(r"\n0\n\g<0>", text)
     try:
         subtitles = list(srt.parse(text))

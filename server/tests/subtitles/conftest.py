@@ -1,0 +1,9 @@
+import pytest
+
+from dev.memory_video_source import MemoryVideoSource
+
+
+@pytest.fixture
+def source(runtime):
+    runtime.providers.video_source = MemoryVideoSource()
+    return runtime.providers.video_source
