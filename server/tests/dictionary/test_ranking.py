@@ -112,6 +112,15 @@ def test_a_form_of_entry_leads_to_its_stressed_lemma(session):
     assert get_glosses(define_token(session, "ru", "снегу", "снегу")) == ["snow"]
 
 
+def test_a_gloss_that_only_quotes_another_word_leads_to_that_word(session):
+    import_entries(
+        session,
+        build_entry("es", "su", "det", 'short form of "suyo"'),
+        build_entry("es", "suyo", "det", "his"),
+    )
+    assert get_glosses(define_token(session, "es", "su", "su")) == ["his"]
+
+
 def test_a_redirect_leads_to_its_target(session):
     import_entries(
         session,

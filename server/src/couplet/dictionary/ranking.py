@@ -102,8 +102,8 @@ def infer_word_classes(term: Term, candidates: Sequence[Candidate]) -> set[str |
         return inflected_classes
     if function_classes := available_classes & FUNCTION_WORD_CLASSES:
         return function_classes
-    # An adverb is commoner than a noun of the same spelling (`bien`, `pas`), but not than an adjective.
-    if "adverb" in available_classes and "adjective" not in available_classes:
+    # An adverb outranks a noun of the same spelling (`bien`, `pas`), but not an adjective or a verb.
+    if "adverb" in available_classes and available_classes.isdisjoint({"adjective", "verb"}):
         return {"adverb"}
     return {"verb"} if "verb" in available_classes and term.lemma.lower() != term.text.lower() else set()
 

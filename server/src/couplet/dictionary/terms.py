@@ -10,14 +10,14 @@ from couplet.linguistics.tokens import PartOfSpeech, Token
 MAX_EXPRESSION_TOKENS = 5
 
 FALLBACK_REWRITES = {
-    "de": [("ss", "ß"), ("ß", "ss"), ("^(.{3,})in$", r"\1")],
+    "de": [("ss", "ß"), ("ß", "ss"), ("^(?=.*n$)", "sich ")],
     "es": [("(?<=[aeií]r)$", "se"), ("(?<=[aeií]r)se$", "")],
     "fr": [("oe", "œ"), ("^(?=[aeéêiouh].*(er|ir|re)$)", "s'"), ("^(?=.*(er|ir|re)$)", "se ")],
     "it": [("(?<=[aei]r)e$", "si"), ("(?<=[aei]r)si$", "e")],
     "ja": [("(?<=.)(する|だ|さん|たち)$", ""), ("^[おご御](?=.)", "")],
     "ko": [(r"^[\d.,]+", ""), ("(?<=.)(하다|되다|이다|들)$", "")],
     "pl": [("(?<=ć)$", " się")],
-    "ru": [("(?<=ть)ся$", ""), ("(?<=ть)$", "ся")],
+    "ru": [("(?<=ть)ся$", ""), ("(?<=ть)$", "ся"), ("ен$", "ный")],
 }
 """Substitutions that give the headword under which a dictionary may list a lemma that it lacks."""
 

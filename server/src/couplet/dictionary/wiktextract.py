@@ -42,7 +42,11 @@ CHINESE_TOPOLECTS = frozenset({"Cantonese", "Gan", "Hakka", "Hokkien", "Min", "T
 
 LEADING_LABELS = re.compile(r"\(([^()]*)\) ")
 # Matches "apocopic form of mucho; very" and "female equivalent of niño: girl".
-MEANING_AFTER_REFERENCE = re.compile(r"\b(?:form|equivalent|degree|plural) of \S+(?: \([^()]*\))?[;:] (.+)")
+MEANING_AFTER_REFERENCE = re.compile(
+    r"\b(?:form|equivalent|degree|inflection|plural|singular) of \S+(?: \([^()]*\))?[;:] (.+)"
+)
+# Dictionaries converted from other formats have no `form_of`, only a gloss such as 'plural of "casa"'.
+QUOTED_REFERENCE = re.compile(r'[a-z/ -]+ of "([^"]+)"')
 
 
 class Reference(BaseModel):
@@ -113,7 +117,7 @@ def convert_sense(sense: WiktextractSense) -> StoredSense | None:
             gloss = gloss[match.end() :]
     if match := MEANING_AFTER_REFERENCE.search(gloss):
         gloss = match[1]
-    elif sense.form_of or sense.alt_of:
+    elif list_references(sense):
         return None
     if tags & CHINESE_TOPOLECTS and "Mandarin" not in tags:
         tags.add("dialectal")
@@ -123,7 +127,13 @@ def convert_sense(sense: WiktextractSense) -> StoredSense | None:
 def extract_linked_words(entry: WiktextractEntry) -> list[str]:
     """Return the words that `entry` refers to. Rare uses count only if it has no other sense."""
     senses = [sense for sense in entry.senses if DEMOTING_LABELS.isdisjoint(sense.tags)] or entry.senses
-    return [*entry.redirects, *(link.word for sense in senses for link in sense.form_of + sense.alt_of)]
+    return [*entry.redirects, *(word for sense in senses for word in list_references(sense))]
+
+
+def list_references(sense: WiktextractSense) -> list[str]:
+    if sense.glosses and (match := QUOTED_REFERENCE.fullmatch(sense.glosses[0])):
+        return [match[1]]
+    return [reference.word for reference in sense.form_of + sense.alt_of]
 
 
 def extract_sounds(entry: WiktextractEntry) -> list[Sound]:
