@@ -8,7 +8,6 @@ from itertools import chain
 from typing import Any, get_args
 from uuid import UUID
 
-from pydantic import BaseModel
 from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Text, bindparam, func, literal_column, select, union_all
 from sqlalchemy.orm import Session
@@ -44,13 +43,10 @@ def build_json_object(values_by_field: dict[str, ColumnElement[Any]]) -> ColumnE
     return func.json_build_object(*chain.from_iterable(pairs))
 
 
-def build_record(model: type[SyncedRecord], schema: type[BaseModel]) -> ColumnElement[Any]:
-    return build_json_object(
-        {
-            name: build_record(model, CardRecord) if name == "card" else getattr(model, name)
-            for name in schema.model_fields
-        }
-    )
+def build_column(model: type[SyncedRecord], field_name: str) -> ColumnElement[Any]:
+    if field_name == "card":
+        return build_json_object({name: getattr(model, name) for name in CardRecord.model_fields})
+    return model.__table__.columns[field_name]
 
 
 def build_cursor_condition(model: type[SyncedRecord]) -> ColumnElement[bool]:
@@ -59,9 +55,14 @@ def build_cursor_condition(model: type[SyncedRecord]) -> ColumnElement[bool]:
 
 def build_record_list(field_name: str, model: type[SyncedRecord]) -> ColumnElement[Any]:
     [schema] = get_args(Changes.model_fields[field_name].annotation)
-    records = func.coalesce(func.json_agg(build_record(model, schema)), literal_column("'[]'"))
-    is_on_page = build_cursor_condition(model) & (model.version <= bindparam("page_end"))
-    return select(records).where(is_on_page).scalar_subquery()
+    records = (
+        select(*(build_column(model, name).label(to_camel(name)) for name in schema.model_fields))
+        .where(build_cursor_condition(model), model.version <= bindparam("page_end"))
+        .subquery()
+    )
+    return select(
+        func.coalesce(func.json_agg(records.table_valued()), literal_column("'[]'"))
+    ).scalar_subquery()
 
 
 CHANGES_QUERY = select(

@@ -14,7 +14,7 @@ from couplet.sync.models import Setting
 from couplet.sync.operations import SetSetting
 from couplet.users.models import User
 
-MAX_SETTING_COUNT = 200
+MAX_SETTING_COUNT = 100
 
 PROFILE_SETTINGS: dict[str, TypeAdapter[Any]] = {
     "interfaceLang": TypeAdapter(NativeLanguage),
