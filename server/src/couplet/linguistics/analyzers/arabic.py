@@ -8,8 +8,8 @@ import re
 from collections.abc import Iterator
 
 from couplet.linguistics.analyzers.candidates import Candidate, parse_word_table
+from couplet.linguistics.analyzers.inflection import SuffixRules
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
-from couplet.linguistics.analyzers.morphology import SuffixRules
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
@@ -232,7 +232,8 @@ def _remove_pronouns(word: str) -> Iterator[tuple[str, float]]:
     for pronoun in _PRONOUNS[1:]:
         host = word.removesuffix(pronoun)
         if host != word and len(host) >= _MIN_STEM_LENGTH:
-            weight = _CLITIC_WEIGHT * (1 if pronoun.startswith("ه") else 0.1)
+            is_distinctive = pronoun.startswith("ه") or host.endswith("ت")
+            weight = _CLITIC_WEIGHT * (1 if is_distinctive else 0.1)
             yield from ((stem, weight) for stem in (host, *_STEMS_BEFORE_PRONOUN.apply(host)))
 
 

@@ -5,8 +5,9 @@ from dataclasses import replace
 from functools import partial
 
 from couplet.linguistics.analyzers.candidates import VERB_TAGS, Candidate
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
@@ -20,15 +21,16 @@ _SYNTAX = Syntax(
         "determiner": """de het een deze die dit dat mijn jouw uw haar ons,onze>ons hun geen zo'n
             elk,elke>elk ieder,iedere>ieder alle je?""",
         "preverbal_pronoun": "ik jij hij zij ze wij we men het?",
-        "pronoun": """je u jullie me mij jou hem haar ons hen zich het dit dat die wat wie iets
-            niets alles iemand niemand iedereen elkaar""",
-        "preposition": """van in op aan met voor naar bij uit over door om tot tegen onder tussen
-            zonder na tijdens volgens sinds achter per""",
+        "pronoun": """je u jullie me mij jou hem haar ons hen zich het dit dat die wat wie iets niets alles
+            iemand niemand iedereen elkaar""",
+        "preposition": """van in op aan met voor naar bij uit over door om tot tegen onder tussen zonder na
+            tijdens volgens sinds achter per langs""",
         "infinitive_marker": "te",
         "conjunction": "en of maar want dat als omdat toen terwijl dan hoewel",
-        "adverb": """niet ook nog al wel nu hier daar er zo toch altijd nooit vaak heel erg waar hoe
-            waarom misschien even eens alleen meer af mee toe terug te? graag eerst zelfs vervolgens steeds soms weer veel pas
-            eveneens""",
+        "adverb": """niet ook nog al wel nu hier daar er zo toch altijd nooit vaak heel erg waar hoe waarom
+            misschien even eens alleen meer af mee toe terug te? graag vandaag gisteren
+            eerst zelfs vervolgens steeds soms
+            weer veel pas eveneens""",
         "noun": "haar? weer?",
         "adjective": "ander,andere>ander eerste laatste nodig",
         "infinitive": "hebben weten",
@@ -37,8 +39,12 @@ _SYNTAX = Syntax(
         "finite": "is,ben,bent,was,waren>zijn kan>kunnen wil>willen",
     },
     extra_analyses={"determiner": "zijn", "adverb": "weg"},
-    verb_roles={"hebben": "auxiliary", "zijn": "copula", "worden": "copula"}
-    | dict.fromkeys(["kunnen", "zullen", "willen", "moeten", "mogen", "laten"], "modal"),
+    roles={
+        "degree_adverb": "heel erg",
+        "auxiliary": "hebben",
+        "copula": "zijn worden",
+        "modal": "kunnen zullen willen moeten mogen laten",
+    },
     transitions={
         "noun": {"infinitive": 1.5, "participle": 1.5, "adjective": 0.6},
         "preposition": {"infinitive": 0.1, "finite": 0.05},

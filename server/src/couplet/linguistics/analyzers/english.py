@@ -4,8 +4,9 @@ import re
 from functools import partial
 
 from couplet.linguistics.analyzers.candidates import Candidate
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.tokens import Analyzer
@@ -14,35 +15,37 @@ _SYNTAX = Syntax(
     lang="en",
     word_pattern=compile_hyphen_splitting_pattern(r"\p{L}|re|co|ex|non|anti|pre|post|semi|mid"),
     closed_words={
-        "determiner": """the a an>a my your his her its our their every each no some any another
-            this these those that?""",
-        "preverbal_pronoun": """i,i'll,i'd>I you,you'll,you'd>you he,he'll,he'd>he it?
-            she,she'll,she'd>she we,we'll,we'd>we they,they'll,they'd>they who""",
-        "pronoun": """me him her us them it it'll>it this that these those what which something
-            anything nothing everything someone anyone everyone somebody nobody everybody all
-            i'm,i've>I you're,you've>you we're,we've>we they're,they've>they he's>he she's>she
-            it's>it that's>that there's>there what's>what who's>who""",
-        "preposition": """of in on at by for with from to into about over under through between
-            without during against""",
+        "determiner": """the a an>a my your his her its our their every each no some any another this these
+            those that?""",
+        "preverbal_pronoun": """i,i'll,i'd>I you,you'll,you'd>you he,he'll,he'd>he it? she,she'll,she'd>she
+            we,we'll,we'd>we they,they'll,they'd>they who""",
+        "pronoun": """me him her us them it it'll>it this that these those what which something anything
+            nothing everything someone anyone everyone somebody nobody everybody all i'm,i've>I
+            you're,you've>you we're,we've>we they're,they've>they he's>he she's>she it's>it that's>that
+            there's>there what's>what who's>who""",
+        "preposition": """of in on at by for with from to into about over under through between without
+            during against""",
         "infinitive_marker": "to",
         "conjunction": "and or but if because that than as when while although where after before",
-        "adverb": """not never always often also just very too so really already now then here there
-            how why again ever soon maybe more most up out""",
-        "number": """one two three four five six seven eight nine ten eleven twelve twenty thirty
-            forty fifty hundred thousand million""",
+        "adverb": """not never always often also just very too so really already now then here there how why
+            again ever soon maybe more most up out""",
+        "number": """one two three four five six seven eight nine ten eleven twelve twenty thirty forty
+            fifty hundred thousand million""",
         "adjective": "better,best>good worse,worst>bad",
         "interjection": "yes yeah oh hello hi hey okay ok thanks please wow",
         "participle": "gone>go been>be done>do",
         "finite": """am,is,are,was,were,isn't,aren't,wasn't,weren't,ain't>be has>have
-            hasn't,haven't,hadn't>have does,did,don't,doesn't,didn't>do can't,cannot>can
-            won't>will could,couldn't>could would,wouldn't>would should,shouldn't>should shall
-            must might let's>let gonna>go wanna>want gotta>get""",
+            hasn't,haven't,hadn't>have does,did,don't,doesn't,didn't>do can't,cannot>can won't>will
+            could,couldn't>could would,wouldn't>would should,shouldn't>should shall must might let's>let
+            gonna>go wanna>want gotta>get""",
     },
     extra_analyses={"finite": "can will may", "preposition": "like", "adverb": "well still back"},
-    verb_roles={"have": "auxiliary", "be": "copula"}
-    | dict.fromkeys(
-        ["can", "could", "will", "would", "shall", "should", "may", "might", "must", "do"], "modal"
-    ),
+    roles={
+        "degree_adverb": "very",
+        "auxiliary": "have",
+        "copula": "be",
+        "modal": "can could will would shall should may might must do",
+    },
     transitions={
         "noun": {"noun": 1, "adjective": 0.3},
         "name": {"noun": 1},
@@ -76,7 +79,7 @@ _INFLECTION = Inflection(
         "finite": ".*(?<!ing)",
     },
     singulars=SuffixRules({"(?<!s)s": "", "(?<=[sxho])es": "", "ies": "y", "ves": "f fe"}),
-    plurals=SuffixRules({"(?<!s)": "s", "(?<=[sxh])": "es"}),
+    plurals=SuffixRules({"(?<!s)": "s", "(?<=[sxh])": "es", "y": "ies"}),
     adjective_bases=SuffixRules(),
     adjective_probes=SuffixRules({"": "ly ness", "y": "ily iness", "e?": "est", "([dgnt])": r"\1\1est"}),
     adjective_pattern=".{3,}(?:ous|ful|less|ive|[ai]ble|ical|ic|ish)",
@@ -105,9 +108,8 @@ def create_analyzer() -> Analyzer:
 
 def _find_candidates(morphology: Morphology, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
     spelling = re.sub("(?i)'(?:s|ll|d|ve|re)$", "", spelling)
-    if match := _CAPITALIZED_COMMON_WORD.fullmatch(spelling):
-        if is_capital_distinctive:
-            return [Candidate(match["lemma"], "noun"), Candidate(match["lemma"], "adjective")]
+    if is_capital_distinctive and (match := _CAPITALIZED_COMMON_WORD.fullmatch(spelling)):
+        return [Candidate(match["lemma"], "noun"), Candidate(match["lemma"], "adjective")]
     if _PARTICIPIAL_ADJECTIVE.fullmatch(spelling.lower()):
         candidates = morphology.find_common_candidates(spelling.lower())
         weight = 3 * sum(candidate.weight for candidate in candidates)

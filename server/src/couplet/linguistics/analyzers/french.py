@@ -2,8 +2,9 @@
 
 import regex
 
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.analyzers.words import APOSTROPHE, HYPHEN, LETTERS, NUMBER
 from couplet.linguistics.tokens import Analyzer
@@ -24,18 +25,18 @@ _SYNTAX = Syntax(
         "determiner": """le la,les,l'>le un une>un des du au aux ce cet,cette,ces>ce mon,ma,mes>mon
             ton,ta,tes>ton son,sa,ses>son notre,nos>notre votre,vos>votre leur,leurs>leur chaque
             quelque,quelques>quelque plusieurs aucun,aucune>aucun quel,quelle,quels,quelles>quel""",
-        "preverbal_pronoun": """je,j'>je tu il elle on nous vous ils elles me,m'>me te,t'>te
-            se,s'>se c'>ce qui y lui en? le? la? les? l'>le? leur? ça cela""",
+        "preverbal_pronoun": """je,j'>je tu il elle on nous vous ils elles me,m'>me te,t'>te se,s'>se c'>ce
+            qui y lui en? le? la? les? l'>le? leur? ça cela""",
         "pronoun": """moi toi eux ce? ceci rien quoi dont celui celle ceux celles quelqu'un t-il>il
             t-elle>elle t-on>on tout,toute,tous,toutes>tout""",
         "particle": "ne,n'>ne",
         "preposition": """de,d'>de à en dans par pour sur sous avec sans chez vers depuis
             jusque,jusqu'>jusque""",
-        "conjunction": """et ou mais donc ni car que,qu'>que si quand comme où
-            lorsque,lorsqu'>lorsque puisque,puisqu'>puisque quoique,quoiqu'>quoique""",
-        "adverb": """pas plus moins très trop bien aussi déjà encore toujours jamais souvent ici là
-            alors puis ensuite ainsi beaucoup peu assez aujourd'hui hier demain non oui même
-            maintenant peut-être pourquoi comment mieux""",
+        "conjunction": """et ou mais donc ni car que,qu'>que si quand comme où lorsque,lorsqu'>lorsque
+            puisque,puisqu'>puisque quoique,quoiqu'>quoique""",
+        "adverb": """pas plus moins très trop bien aussi déjà encore toujours jamais souvent ici là alors
+            puis ensuite ainsi beaucoup peu assez aujourd'hui hier demain non oui même maintenant peut-être
+            pourquoi comment mieux""",
         "noun": "pas?",
         "adjective": "première,premières>premier dernière,dernières>dernier",
         "number": "deux trois quatre cinq six sept huit dix onze douze vingt trente cent mille",
@@ -47,8 +48,12 @@ _SYNTAX = Syntax(
         "noun": "été?",
         "participle": "été>être",
     },
-    verb_roles={"avoir": "auxiliary", "être": "copula"}
-    | dict.fromkeys(["pouvoir", "devoir", "vouloir", "aller", "falloir"], "modal"),
+    roles={
+        "degree_adverb": "très",
+        "auxiliary": "avoir",
+        "copula": "être",
+        "modal": "pouvoir devoir vouloir aller falloir",
+    },
     transitions={
         "noun": {"adjective": 3, "participle": 1.5},
         "clause_start": {"participle": 1.5},

@@ -3,8 +3,8 @@
 import re
 
 from couplet.linguistics.analyzers.candidates import Candidate, Tag
+from couplet.linguistics.analyzers.inflection import SuffixRules
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
-from couplet.linguistics.analyzers.morphology import SuffixRules
 from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
@@ -28,21 +28,21 @@ _SYNTAX = Syntax(
         "determiner": f"""der die das den dem des ein kein mein dein sein ihr unser euer am im ins
             zum zur vom beim {_DECLINED_DETERMINERS}""",
         "preverbal_pronoun": "ich du er wir man",
-        "pronoun": """sie es ihr mich mir dich dir ihn ihm uns euch ihnen sich was wer etwas nichts
-            alles alle jemand niemand das die der""",
-        "preposition": """in an auf aus bei mit nach von vor zu für über unter um durch gegen ohne
-            zwischen seit bis""",
+        "pronoun": """sie es ihr mich mir dich dir ihn ihm uns euch ihnen sich was wer etwas nichts alles
+            alle jemand niemand das die der""",
+        "preposition": """in an auf aus bei mit nach von vor zu für über unter um durch gegen ohne zwischen
+            seit bis""",
         "infinitive_marker": "zu",
         "conjunction": "und oder aber denn dass weil wenn als ob wie sondern obwohl",
-        "adverb": """nicht auch noch schon nur sehr so hier da dort jetzt heute gestern dann immer
-            nie oft wo warum doch mal wieder mehr gern gerne vielleicht anders bereits""",
+        "adverb": """nicht auch noch schon nur sehr so hier da dort jetzt heute gestern dann immer nie oft
+            wo warum doch mal wieder mehr gern gerne vielleicht anders bereits""",
         "number": "eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf hundert tausend",
         "interjection": "ja nein hallo danke tschüss",
         "infinitive": "sein",
         "finite": "meine,meinen>meinen?",
     },
     extra_analyses={"finite": "weiß>wissen"},
-    verb_roles={"haben": "auxiliary", "sein": "copula", "werden": "copula"},
+    roles={"auxiliary": "haben", "copula": "sein werden"},
     transitions={
         "noun": {"noun": 0.5, "infinitive": 1.5, "adjective": 0.6},
         "adjective": {"noun": 6, "infinitive": 1},

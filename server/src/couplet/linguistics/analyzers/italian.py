@@ -2,8 +2,9 @@
 
 import regex
 
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.analyzers.words import APOSTROPHE, WORD_PATTERN
 from couplet.linguistics.tokens import Analyzer
@@ -15,23 +16,22 @@ _SYNTAX = Syntax(
         rf"(?i:{_ELISION}|po){APOSTROPHE}|(?i:e){APOSTROPHE}(?= )|{WORD_PATTERN.pattern}"
     ),
     closed_words={
-        "determiner": """il lo,la,i,gli,le,l'>il un uno una,un'>un del dello della dei degli delle
-            al allo alla ai agli alle dal dallo dalla dai dagli dalle nel nello nella nei negli
-            nelle sul sullo sulla sui sugli sulle dell'>dello all'>allo dall'>dallo nell'>nello
-            sull'>sullo questo,questa,questi,queste,quest'>questo ogni qualche
+        "determiner": """il lo,la,i,gli,le,l'>il un uno una,un'>un del dello della dei degli delle al allo
+            alla ai agli alle dal dallo dalla dai dagli dalle nel nello nella nei negli nelle sul sullo
+            sulla sui sugli sulle dell'>dello all'>allo dall'>dallo nell'>nello sull'>sullo
+            questo,questa,questi,queste,quest'>questo ogni qualche
             quel,quella,quei,quegli,quelle,quell'>quello mio,mia,miei,mie>mio tuo,tua,tuoi,tue>tuo
-            suo,sua,suoi,sue>suo nostro,nostra,nostri,nostre>nostro loro
-            vostro,vostra,vostri,vostre>vostro nessun,nessuna,nessun'>nessuno
-            alcuni,alcune>alcuno molta,molti,molte>molto""",
-        "preverbal_pronoun": """io tu mi,m'>mi ti,t'>ti si,s'>si ci,c'>ci vi,v'>vi ne,n'>ne chi che lui lei noi voi
-            lo? la? le? gli? l'>lo? li egli""",
+            suo,sua,suoi,sue>suo nostro,nostra,nostri,nostre>nostro loro vostro,vostra,vostri,vostre>vostro
+            nessun,nessuna,nessun'>nessuno alcuni,alcune>alcuno molta,molti,molte>molto""",
+        "preverbal_pronoun": """io tu mi,m'>mi ti,t'>ti si,s'>si ci,c'>ci vi,v'>vi ne,n'>ne chi che lui lei
+            noi voi lo? la? le? gli? l'>lo? li egli""",
         "pronoun": """lui lei loro noi voi me te sé ciò che cui niente nulla qualcosa qualcuno nessuno
             tutto,tutta,tutti,tutte,tutt'>tutto quello,quelli>quello cos'>cosa""",
         "preposition": "di,d'>di a,ad>a da in con su per tra fra senza,senz'>senza",
         "conjunction": """e,ed>e o ma che se perché quando,quand'>quando come,com'>come mentre né
             dove,dov'>dove""",
-        "adverb": """non sì no molto più meno già anche,anch'>anche sempre mai qui qua lì là oggi
-            ieri domani poi allora così quasi ancora forse però quindi invece spesso po'""",
+        "adverb": """non sì no molto più meno già anche,anch'>anche sempre mai qui qua lì là oggi ieri
+            domani poi allora così quasi ancora forse però quindi invece spesso insieme po'""",
         "number": "due tre quattro cinque sei sette otto nove dieci trenta cento mille",
         "adjective": """altra,altri,altre,altr'>altro stessa,stessi,stesse>stesso primi,prime>primo
             ultima,ultimi,ultime>ultimo maggior,maggiore,maggiori>maggiore gran>grande""",
@@ -44,8 +44,7 @@ _SYNTAX = Syntax(
         "preposition": "verso secondo dopo",
         "participle": "stato,stata,stati,state>essere",
     },
-    verb_roles={"avere": "auxiliary", "essere": "copula", "venire": "copula"}
-    | dict.fromkeys(["potere", "dovere", "volere"], "modal"),
+    roles={"auxiliary": "avere", "copula": "essere venire", "modal": "potere dovere volere"},
     transitions={
         "noun": {"adjective": 3, "participle": 2},
         "copula": {"participle": 8},

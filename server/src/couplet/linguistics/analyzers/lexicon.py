@@ -43,6 +43,10 @@ class Lexicon:
         """Return the share of `form` in running text, or 0 if it is rare."""
         return self._frequencies.get(normalize_key(form, self._lang).casefold(), 0.0)
 
+    def is_more_frequent(self, form: str, base: str, min_ratio: float) -> bool:
+        """Return whether `form` is over `min_ratio` times as frequent as `base`, beyond list noise."""
+        return self.get_frequency(form) > min_ratio * (self.get_frequency(base) + 3 * UNLISTED_FREQUENCY)
+
     def sum_inflection_frequencies(self) -> dict[str, float]:
         """Return, per lemma, the total frequency of the common forms listed under it."""
         totals: defaultdict[str, float] = defaultdict(float)

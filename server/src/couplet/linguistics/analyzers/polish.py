@@ -25,7 +25,7 @@ _SYNTAX = Syntax(
         "adverb": "dziś dzisiaj jutro wczoraj kiedyś gdzieś mniej>mało więcej>dużo",
         "interjection": "dziękuję cześć",
     },
-    verb_roles={"być": "copula", "zostać": "copula"},
+    roles={"copula": "być zostać"},
     transitions={"noun": {"noun": 0.8}, "adjective": {"noun": 2.5}},
 )
 _TAGS: Mapping[str, Tag] = {

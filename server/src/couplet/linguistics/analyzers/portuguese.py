@@ -1,38 +1,43 @@
 """Portuguese words."""
 
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
 _SYNTAX = Syntax(
     lang="pt",
     closed_words={
-        "determiner": """o a,os,as>o um uma,uns,umas>um do da dos das no na nos nas ao à aos às pelo
-            pela pelos pelas num numa este,esta,estes,estas>este esse,essa,esses,essas>esse
+        "determiner": """o a,os,as>o um uma,uns,umas>um do da dos das no na nos nas ao à aos às pelo pela
+            pelos pelas num numa este,esta,estes,estas>este esse,essa,esses,essas>esse
             aquele,aquela,aqueles,aquelas>aquele neste nesta nesse nessa deste desta desse dessa
             meu,minha,meus,minhas>meu teu,tua,teus,tuas>teu seu,sua,seus,suas>seu cada qualquer
             nosso,nossa,nossos,nossas>nosso outro,outra,outros,outras>outro
             algum,alguma,alguns,algumas>algum nenhum,nenhuma>nenhum muita,muitos,muitas>muito""",
         "preverbal_pronoun": "eu tu me te se lhe lhes nos? o? a? os? quem que? ele ela eles elas nós você",
-        "pronoun": """ele ela eles elas nós você vocês mim isto isso aquilo tudo nada algo alguém
-            ninguém que qual dele dela deles delas todo,toda,todos,todas>todo""",
+        "pronoun": """ele ela eles elas nós você vocês mim isto isso aquilo tudo nada algo alguém ninguém
+            que qual dele dela deles delas todo,toda,todos,todas>todo""",
         "preposition": "a? de em por para pra com sem sob sobre entre até desde contra após",
         "conjunction": "e ou mas nem que se porque quando como embora enquanto pois onde",
-        "adverb": """não sim muito mais menos tão já também sempre nunca aqui ali aí lá agora hoje
-            ontem amanhã antes depois logo então assim bem quase ainda só apenas talvez""",
+        "adverb": """não sim muito mais menos tão já também sempre nunca aqui ali aí lá agora hoje ontem
+            amanhã antes depois logo então assim bem quase ainda só apenas talvez""",
         "number": "dois,duas>dois três quatro cinco seis sete oito nove dez vinte trinta cem mil",
         "adjective": "primeira,primeiras>primeiro última,últimas>último próxima,próximas>próximo",
         "interjection": "olá oi tchau adeus",
-        "finite": "é,são>ser há>haver como>comer?",
+        "finite": "é,são>ser há>haver quer>querer como>comer?",
     },
     extra_analyses={
         "adverb": "fora cerca mal",
         "preposition": "segundo",
         "interjection": "obrigado,obrigada>obrigado",
     },
-    verb_roles={"ter": "auxiliary", "haver": "auxiliary", "ser": "copula", "estar": "copula"}
-    | dict.fromkeys(["poder", "dever", "querer", "ir"], "modal"),
+    roles={
+        "degree_adverb": "tão",
+        "auxiliary": "ter haver",
+        "copula": "ser estar",
+        "modal": "poder dever querer ir",
+    },
     transitions={
         "noun": {"adjective": 3, "participle": 2},
         "adjective": {"noun": 1.5, "adjective": 0.5, "finite": 0.5},
@@ -44,7 +49,7 @@ _INFLECTION = Inflection(
     verb_probes=SuffixRules({"ar": "ava ando ou", "([eio])r": r"\1ndo \1u \1ram iam", "ôr": "ondo"}),
     verb_relatives=SuffixRules(
         {
-            "o|[ae][sm]?": "ar er ir",
+            "(?<=..)(?:o|[ae][sm]?)": "ar er ir",
             "([ae])s?": r"\1m",
             "ad[oa]s?": "ar",
             "[ií]d[oa]s?": "er ir",

@@ -1,7 +1,8 @@
 """Spanish words."""
 
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
@@ -10,53 +11,61 @@ _SYNTAX = Syntax(
     closed_words={
         "determiner": """el la,las,los>el un una,unos,unas>un este esta,estos,estas>este ese
             esa,esos,esas>ese aquel aquella,aquellos,aquellas>aquel mi,mis>mi tu,tus>tu su,sus>su
-            nuestro,nuestra,nuestros,nuestras>nuestro vuestro,vuestra,vuestros,vuestras>vuestro
-            cada al del otro,otra,otros,otras>otro algún,alguna,algunos,algunas>alguno cualquier
-            ningún,ninguna>ninguno mucha,muchos,muchas>mucho cuyo,cuya,cuyos,cuyas>cuyo""",
-        "preverbal_pronoun": """yo tú me te se le nos os les lo? la? las? los? quien que? él ella ellos ellas usted
-            nosotros""",
-        "pronoun": """él ella ellos ellas usted ustedes nosotros nosotras vosotros vosotras mí ti
-            esto eso aquello algo nada alguien nadie qué quién cuál que uno conmigo contigo
+            nuestro,nuestra,nuestros,nuestras>nuestro vuestro,vuestra,vuestros,vuestras>vuestro cada al del
+            otro,otra,otros,otras>otro algún,alguna,algunos,algunas>alguno cualquier ningún,ninguna>ninguno
+            mucha,muchos,muchas>mucho cuyo,cuya,cuyos,cuyas>cuyo""",
+        "preverbal_pronoun": """yo tú me te se le nos os les lo? la? las? los? quien que? él ella ellos
+            ellas usted nosotros""",
+        "pronoun": """él ella ellos ellas usted ustedes nosotros nosotras vosotros vosotras mí ti esto eso
+            aquello algo nada alguien nadie qué cuánto quién cuál que uno conmigo contigo
             todo,toda,todos,todas>todo""",
         "preposition": "a ante con contra de desde durante en hacia hasta para por según sin tras",
         "conjunction": "y e o u ni pero sino que si porque aunque cuando mientras pues como donde",
-        "adverb": """no sí muy más menos tan ya también tampoco siempre nunca aquí allí ahí allá acá
-            ahora hoy ayer antes después luego entonces así bien casi todavía aún además apenas
-            mucho dónde cómo cuándo quizá quizás lejos dentro incluso""",
-        "number": """dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte
-            treinta cuarenta cincuenta cien mil""",
+        "adverb": """no sí muy más menos tan ya también tampoco siempre nunca aquí allí ahí allá acá ahora
+            hoy ayer antes después luego entonces así bien casi todavía aún además apenas mucho dónde cómo
+            cuándo quizá quizás lejos dentro incluso jamás""",
+        "number": """dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte treinta
+            cuarenta cincuenta cien mil""",
         "interjection": "gracias hola adiós ay oh eh",
         "adjective": """gran>grande buen>bueno san>santo primer,primera,primeras>primero
             tercer,tercera>tercero última,últimas>último misma,mismas>mismo""",
-        "finite": """he,ha,has,han,hay>haber hace>hacer
-            dime,dile,dinos>decir dame,dale,danos>dar vete,vámonos>ir es>ser como>comer?""",
+        "finite": """he,ha,has,han,hay>haber hace>hacer dime,dile,dinos>decir dame,dale,danos>dar
+            vete,vámonos>ir es>ser como>comer?""",
     },
     extra_analyses={
         "preposition": "entre sobre bajo",
         "adjective": "segundo,segunda>segundo",
-        "adverb": "fuera cerca mal solo",
+        "adverb": "fuera cerca mal solo tanto tarde mañana temprano",
         "finite": "vino>venir ven>venir haz>hacer sal>salir pon>poner ten>tener sé>saber di>decir",
     },
-    verb_roles={"haber": "auxiliary", "ser": "copula"}
-    | dict.fromkeys(["poder", "deber", "querer", "soler"], "modal"),
+    roles={
+        "degree_adverb": "muy tan",
+        "state_copula": "estar",
+        "auxiliary": "haber",
+        "copula": "ser",
+        "modal": "poder deber querer soler",
+    },
     transitions={
         "noun": {"adjective": 3, "participle": 0.5},
         "finite": {"participle": 0.3},
+        "degree_adverb": {"participle": 0.1},
+        "preverbal_pronoun": {"conjunction": 0.3},
         "copula": {"participle": 15, "adjective": 1.5},
         "adjective": {"noun": 1.5, "adjective": 0.5, "finite": 0.5},
         "determiner": {"adjective": 1.2},
     },
 )
 _PRONOUNS = "(?:[mts]e|n?os)?(?:[mts]e|n?os|l[aeo]s?)"
-_PRESENT = "(?:o|[ae][sn]?)"
+_PRESENT = "(?<=..)(?:o|[ae][sn]?)"
 _INFLECTION = Inflection(
     verb_probes=SuffixRules({"ar": "aba ando ó aron", "[eií]r": "iendo yendo ieron ió ían ía"}),
     verb_relatives=SuffixRules(
         {
             _PRESENT: "ar er ir",
-            "([ae])s?": r"\1n",
+            "(?<=..)([ae])s?": r"\1n",
             "(?<=[aei]r)se": "",
             f"(ue|ie)([^aeiou]+){_PRESENT}": r"\1\2an \1\2en",
+            "(?<=al|en|on)g(?:o|a[sn]?)": "ir er",
             "ad[oa]s?": "ar",
             "(?<=..)id[oa]s?": "er ir",
             "vist[oa]s?": "ver",

@@ -4,8 +4,9 @@ import re
 from functools import partial
 
 from couplet.linguistics.analyzers.candidates import VERB_TAGS, Candidate
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
-from couplet.linguistics.analyzers.morphology import Inflection, Morphology, SuffixRules
+from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
@@ -13,28 +14,32 @@ _SYNTAX = Syntax(
     lang="sv",
     closed_words={
         "determiner": """en ett>en den det de denna,detta,dessa>denna min,mitt,mina>min varje
-            din,ditt,dina>din sin,sitt,sina>sin vår,vårt,våra>vår hans hennes deras dess
-            någon,några>någon ingen,inget,inga>ingen samma""",
+            din,ditt,dina>din sin,sitt,sina>sin vår,vårt,våra>vår hans hennes deras dess någon,några>någon
+            ingen,inget,inga>ingen samma""",
         "preverbal_pronoun": "jag du han hon vi ni man som det de den detta dessa",
         "pronoun": "mig dig sig honom henne oss er dem vad vem något allt alla detta ingenting",
-        "preposition": """i på av till för med om från vid under över efter mot mellan genom utan
-            hos inom ur åt enligt""",
+        "preposition": """i på av till för med om från vid under över efter mot mellan genom utan hos inom
+            ur åt enligt""",
         "infinitive_marker": "att",
         "conjunction": "och eller men att om när eftersom än som medan samt",
-        "adverb": """inte också bara nu då här där så ju nog redan alltid aldrig ofta mycket hur
-            varför kanske även sedan ännu ut in upp ner hem bort fram lite ganska igen dock endast
-            alltså både mer mera mest därför lika vidare snart helt samman snarare sen""",
+        "adverb": """inte också bara nu då här där så ju nog redan alltid aldrig ofta mycket hur varför
+            kanske även sedan ännu ut in upp ner hem bort fram lite ganska igen dock endast alltså både mer
+            mera mest därför lika vidare snart helt samman snarare sen""",
         "number": "två tre fyra fem sex sju åtta nio tio elva tolv tjugo hundra tusen",
         "interjection": "ja nej hej tack",
-        "adjective": """kul första andra>annan sista nästa enda bra,bättre,bästa>bra liten,litet,lilla,små,mindre,minsta>liten
-            sådan,sådant,sådana>sådan""",
+        "adjective": """kul första andra>annan sista nästa enda bra,bättre,bästa>bra
+            liten,litet,lilla,små,mindre,minsta>liten sådan,sådant,sådana>sådan""",
         "noun": "man? vår?",
-        "finite": """är>vara har,hade>ha ska,skall>skola finns,fanns,finnas>finnas kan>kunna
-            tycks>tyckas hoppas lyckas,lyckades>lyckas minns>minnas känns,kändes>kännas""",
+        "finite": """är>vara har,hade>ha ska,skall>skola finns,fanns,finnas>finnas kan>kunna tycks>tyckas
+            hoppas lyckas,lyckades>lyckas minns>minnas känns,kändes>kännas""",
     },
     extra_analyses={"adverb": "var? senare först senast"},
-    verb_roles={"ha": "auxiliary", "vara": "copula", "bli": "copula"}
-    | dict.fromkeys(["kunna", "skola", "vilja", "måste", "böra", "få", "behöva"], "modal"),
+    roles={
+        "degree_adverb": "ganska",
+        "auxiliary": "ha",
+        "copula": "vara bli",
+        "modal": "kunna skola vilja måste böra få behöva",
+    },
     transitions={
         "noun": {"adjective": 0.5},
         "preposition": {"infinitive": 0.02, "adjective": 2},

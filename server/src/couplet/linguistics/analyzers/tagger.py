@@ -18,8 +18,8 @@ from couplet.linguistics.analyzers.words import WORD_PATTERN, Word, split_words
 from couplet.linguistics.normalization import convert_to_lowercase
 from couplet.linguistics.tokens import Token
 
-VerbRole = Literal["auxiliary", "copula", "modal"]
-Context = Tag | VerbRole | Literal["clause_start", "attributive_adjective", "attributive_adverb"]
+Role = Literal["auxiliary", "copula", "state_copula", "modal", "degree_adverb"]
+Context = Tag | Role | Literal["clause_start", "attributive_adjective", "attributive_adverb"]
 """What the next word follows. An attributive word stands between a determiner and its noun."""
 Transitions = Mapping[Context, Mapping[Tag, float]]
 CandidateFinder = Callable[[str, bool], Sequence[Candidate]]
@@ -64,6 +64,8 @@ _DEFAULT_TRANSITIONS: Transitions = {
     "gerund": {"finite": 0.2, "determiner": 2},
     "auxiliary": {"participle": 30, "finite": 0.03, "determiner": 2},
     "copula": {"participle": 4, "gerund": 4, "adjective": 3, "finite": 0.03, "determiner": 2},
+    "state_copula": {"adjective": 4, "gerund": 4, "participle": 0.3, "noun": 0.3, "finite": 0.03},
+    "degree_adverb": {"adjective": 10, "adverb": 5, "noun": 0.2, "finite": 0.1},
     "modal": {"infinitive": 10, "finite": 0.05, "noun": 0.3},
 }  # fmt: skip
 _CLAUSE_END_FACTORS: Mapping[Context, float] = dict.fromkeys(
@@ -76,13 +78,14 @@ class Syntax:
     """What the tagger knows about a language.
 
     `closed_words` and `extra_analyses` are tables for `parse_word_table`. The first replaces the
-    candidates of its forms; the second adds to them. `transitions` overrides single factors.
+    candidates of its forms; the second adds to them. `roles` lists lemmas, separated by
+    spaces. `transitions` overrides single factors.
     """
 
     lang: str
     closed_words: Mapping[Tag, str] = field(default_factory=dict)
     extra_analyses: Mapping[Tag, str] = field(default_factory=dict)
-    verb_roles: Mapping[str, VerbRole] = field(default_factory=dict)
+    roles: Mapping[Role, str] = field(default_factory=dict)
     transitions: Transitions = field(default_factory=dict)
     word_pattern: regex.Pattern[str] = WORD_PATTERN
 
@@ -102,6 +105,9 @@ class Tagger:
         self._find_open_candidates = find_candidates
         self._closed_words = parse_word_table(syntax.closed_words)
         self._extra_analyses = parse_word_table(syntax.extra_analyses)
+        self._roles: dict[str, Context] = {
+            lemma: role for role, lemmas in syntax.roles.items() for lemma in lemmas.split()
+        }
         self._transitions = {
             (context, tag): factor
             for transitions in (_DEFAULT_TRANSITIONS, syntax.transitions)
@@ -168,12 +174,16 @@ class Tagger:
     def _get_next_context(self, context: Context, candidate: Candidate) -> Context:
         is_attributive = context in {"determiner", "attributive_adjective", "attributive_adverb"}
         if candidate.tag == "adverb":
-            return "attributive_adverb" if is_attributive else context
+            return "attributive_adverb" if is_attributive else self._get_adverb_context(context, candidate)
         if is_attributive and candidate.tag in {"adjective", "participle", "gerund"}:
             return "attributive_adjective"
         if candidate.tag in VERB_TAGS:
-            return self._syntax.verb_roles.get(candidate.lemma, candidate.tag)
+            return self._roles.get(candidate.lemma, candidate.tag)
         return candidate.tag
+
+    def _get_adverb_context(self, context: Context, adverb: Candidate) -> Context:
+        """Pass `context` on, since most adverbs can stand between any two words."""
+        return "degree_adverb" if self._roles.get(adverb.lemma) == "degree_adverb" else context
 
 
 def create_token(word: Word, candidate: Candidate) -> Token:

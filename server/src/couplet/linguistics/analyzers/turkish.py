@@ -7,7 +7,7 @@ derived word under its own entry, so the suffixes after the root are parsed agai
 import re
 from collections.abc import Iterator
 
-from couplet.linguistics.analyzers.candidates import Candidate
+from couplet.linguistics.analyzers.candidates import Candidate, Tag
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
@@ -22,9 +22,9 @@ _SYNTAX = Syntax(
         "pronoun": """ben bana,beni,benim,bende,benden>ben sen sana,seni,senin,sende,senden>sen o
             ona,onu,onun,onda,ondan>o biz siz onlar ne kim bunu,buna,bunun,bunda,bundan>bu""",
         "conjunction": "ve veya ama fakat çünkü ki de da ile eğer",
-        "particle": "üzerine üzerinde sayesinde mi mı mu mü değil için gibi kadar göre diye",
+        "particle": "sayesinde mi mı mu mü değil için gibi kadar göre diye",
         "adverb": "burada orada nerede çok daha en şimdi hiç artık sonra önce nasıl neden işte bile yine",
-        "adjective": "var yok",
+        "adjective": "var,vardı,vardır,varsa>var yok,yoktu,yoktur>yok",
         "number": "iki üç dört beş altı sekiz dokuz on yirmi",
         "interjection": "evet hayır merhaba lütfen tamam teşekkürler",
     },
@@ -55,7 +55,7 @@ _NOUN_SUFFIXES = _compile_suffixes(_NOUN_ENDING)
 _VERB_SUFFIXES = _compile_suffixes(
     "(?:YAbil|YIver|YA?m[aeıiuü])?(?:YAbil)?(?:"
     f"(?:DI|sA){_PERSON}?{_COPULA}|(?:I?yor|mIş|YACAK|(?:A|I)?r|z|mAlI|mAktA){_COPULA}"
-    f"|(?:mAK?|DIK|YACAK|YAn|YIş|mIş){_NOUN_ENDING}"
+    f"|(?:mAK?|DIK|YACAK|YAn|mIş){_NOUN_ENDING}|YIş(?!DI|mIş){_NOUN_ENDING}"
     "|YArAk|YIp|YIncA|mAdAn|mAksIzIn|DIkçA|YAlIm|YAyIm|YIn(?:Iz)?|sIn(?:lAr)?|sAnA|)"
 )
 _VOICE_SUFFIXES = _compile_suffixes("(?:I?[lnş]|DIr|Ar|Ir|I?t|lA[nş]?)*")
@@ -66,8 +66,9 @@ _PAST_COPULA = _compile_suffixes("DI(?!r)|mIş|sA")
 _ABSTRACT_NOUN = _compile_suffixes(".{3,}lIk")
 _DEVOICED_CONSONANTS = {"b": "p", "c": "ç", "d": "t", "ğ": "k", "g": "k"}
 _MIN_STEM_LENGTH = 2
-# A rarer causative or reciprocal verb is filed under its root.
-_MIN_DERIVED_VERB_FREQUENCY = 1e-4
+_MIN_COMPOUND_LENGTH = 6
+# A rarer causative verb is filed under its root.
+_MIN_DERIVED_VERB_FREQUENCY = 5e-5
 
 
 class _TurkishMorphology:
@@ -100,12 +101,19 @@ class _TurkishMorphology:
                 weight *= 0.005
             if weight:
                 # Without a suffix, nothing tells a noun from an adjective or an adverb.
-                yield Candidate(stem, "noun" if suffixes else "unknown", weight)
+                tag: Tag = "noun" if suffixes else "unknown"
+                yield Candidate(self._restore_compound_ending(stem, suffixes), tag, weight)
+
+    def _restore_compound_ending(self, stem: str, suffixes: str) -> str:
+        """Keep the possessive vowel that is part of a compound noun, such as gökyüzü."""
+        compound = stem + suffixes[:1]
+        is_possible = len(stem) >= _MIN_COMPOUND_LENGTH and compound[-1] in "ıiuü"
+        return compound if is_possible and self._lexicon.is_more_frequent(compound, stem, 10) else stem
 
     def _weigh_noun_stem(self, stem: str, suffixes: str, root: str | None) -> float:
         if root and stem.startswith(root) and _DERIVATIONAL_SUFFIXES.fullmatch(stem, len(root)):
             return 1000
-        is_plural = suffixes.startswith(("lar", "ler"))
+        is_plural = suffixes.startswith(("lar", "ler")) and not stem.endswith(("maz", "mez"))
         if stem == root or (is_plural and self._lexicon.get_lemma(stem) == stem):
             return 10
         if len(stem) == _MIN_STEM_LENGTH:
@@ -131,6 +139,9 @@ class _TurkishMorphology:
                 lemma_stem = stem
                 is_verb = bool(_UNAMBIGUOUS_VERB_SUFFIX.match(suffixes))
                 weight = frequency or is_verb * UNLISTED_FREQUENCY / len(stem)
+            # A listed word that merely ends like an aorist, such as yer, is not one.
+            if root == form and len(suffixes) == 1:
+                continue
             if weight:
                 yield Candidate(_form_infinitive(lemma_stem), "finite", weight * (1 if suffixes else 0.2))
         if root and not form.startswith(root) and self._get_verb_frequency(root):
@@ -141,7 +152,9 @@ class _TurkishMorphology:
         active_stem = _PASSIVE_SUFFIX.sub("", stem)
         if stem != root and self._get_verb_frequency(active_stem):
             stem = active_stem
-        is_rare = self._get_verb_frequency(stem) < _MIN_DERIVED_VERB_FREQUENCY
+        frequency = self._get_verb_frequency(stem)
+        # A reciprocal verb seldom keeps the meaning of its root.
+        is_rare = frequency < _MIN_DERIVED_VERB_FREQUENCY and not (frequency and stem.endswith("ş"))
         return root if is_rare and self._get_verb_frequency(root) else stem
 
     def _get_frequency(self, form: str) -> float:
