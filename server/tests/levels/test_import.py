@@ -1,10 +1,10 @@
 import pytest
-from dev.sample_videos import create_track, create_video
 from sqlalchemy import select
 from typer.testing import CliRunner
 
 from couplet.cli import app
 from couplet.subtitles.models import Cue
+from dev.sample_videos import create_track, create_video
 
 SENTENCE = "Two foxes followed us home."
 

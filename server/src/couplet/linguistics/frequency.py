@@ -2,7 +2,7 @@
 
 import math
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from functools import cache
 from itertools import islice
 
@@ -16,7 +16,8 @@ UNLISTED_ZIPF_FREQUENCY = 2.5
 """Assumed for a lemma that is in no frequency list; the lists end at 3."""
 
 # Lemmatizing only the most frequent forms bounds the loading time; they make up most of any text.
-_LEMMATIZED_FORM_COUNT = 15_000
+_LOOKED_UP_FORM_COUNT = 20_000
+_ANALYZED_FORM_COUNT = 10_000
 _KOREAN_PREDICATE_SUFFIXES = ("하다", "되다", "시키다", "스럽다", "다")
 
 
@@ -74,8 +75,32 @@ def _load_lemma_frequencies(lang: TargetLanguage) -> Mapping[str, float]:
     if lang in {"ko", "th", "zh"}:
         return {}
     frequencies: defaultdict[str, float] = defaultdict(float)
-    for form, frequency in islice(get_word_frequencies(lang).items(), _LEMMATIZED_FORM_COUNT):
-        tokens = tokenize_text(form, lang)
-        if len(tokens) == 1:
-            frequencies[_get_frequency_key(tokens[0].lemma, lang)] += frequency
+    form_frequencies = get_word_frequencies(lang)
+    for form, lemma in _lemmatize_forms(form_frequencies, lang):
+        frequencies[_get_frequency_key(lemma, lang)] += form_frequencies[form]
     return frequencies
+
+
+def _lemmatize_forms(forms: Iterable[str], lang: TargetLanguage) -> Iterator[tuple[str, str]]:
+    """Yield the first of `forms` with their lemmas, from Simplemma's table or from the analyzer.
+
+    The table is several times faster, but it lacks Japanese, is slow to load for Polish, and is too
+    inaccurate for Arabic and Turkish.
+    """
+    if lang in {"ar", "ja", "pl", "tr"}:
+        for form in islice(forms, _ANALYZED_FORM_COUNT):
+            tokens = tokenize_text(form, lang)
+            if len(tokens) == 1:
+                yield form, tokens[0].lemma
+        return
+
+    # Imported here because the API process imports this module and needs no lemmatizer.
+    from simplemma.strategies import StreamDictionaryFactory
+
+    lemmas = StreamDictionaryFactory().get_dictionary(lang)
+    for form in islice(forms, _LOOKED_UP_FORM_COUNT):
+        # wordfreq's forms are lowercase, and German nouns are listed with their capital.
+        lemma = lemmas.get(form) or (lemmas.get(form.capitalize()) if lang == "de" else None)
+        if lemma:
+            # An underscore separates the particle of some Dutch verbs.
+            yield form, lemma.replace("_", "")
