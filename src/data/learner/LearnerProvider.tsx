@@ -5,7 +5,7 @@ import { useServices } from '@/src/services/services';
 import { openLearnerStore } from '@/src/storage/learnerStore';
 
 import { useApi } from '../useApi';
-import { connectLearner, reportLearnerError } from './connectLearner';
+import { connectLearner } from './connectLearner';
 import { type Learner, LearnerContext } from './learnerContext';
 
 type Props = {
@@ -20,7 +20,7 @@ type OpenResult = { learner: Learner } | { error: unknown };
 
 /** Opens the signed-in user's database, and syncs it while mounted. */
 export function LearnerProvider({ userId, renderLoading, renderError, children }: Props) {
-  const { learnerStorage, clock } = useServices();
+  const { learnerStorage, clock, reportError } = useServices();
   const api = useApi();
   const queryClient = useQueryClient();
   const [result, setResult] = useState<OpenResult | null>(null);
@@ -33,12 +33,12 @@ export function LearnerProvider({ userId, renderLoading, renderError, children }
     opening.then(
       (store) => {
         if (isCancelled) return;
-        const connection = connectLearner({ userId, store, api, queryClient });
+        const connection = connectLearner({ userId, store, api, queryClient, reportError });
         disconnect = connection.disconnect;
         setResult({ learner: connection.learner });
       },
       (error: unknown) => {
-        reportLearnerError(error);
+        reportError(error);
         if (!isCancelled) setResult({ error });
       },
     );
@@ -49,7 +49,7 @@ export function LearnerProvider({ userId, renderLoading, renderError, children }
       setResult(null);
       opening.then((store) => store.close()).catch(() => undefined);
     };
-  }, [learnerStorage, userId, clock, api, queryClient, retryCount]);
+  }, [learnerStorage, userId, clock, api, queryClient, reportError, retryCount]);
 
   if (result === null) return renderLoading();
   if ('error' in result) return renderError(result.error, () => setRetryCount(retryCount + 1));

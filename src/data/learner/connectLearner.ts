@@ -12,19 +12,25 @@ import type { Learner } from './learnerContext';
 import { refreshLemmaSets } from './lemmas';
 import { invalidateTopics } from './queries';
 
-/** A failed request is retried, and the store closes at sign-out. Anything else is a defect. */
-export function reportLearnerError(error: unknown): void {
-  if (!(error instanceof ApiError || error instanceof StoreClosedError)) console.error(error);
-}
-
-type Options = { userId: string; store: LearnerStore; api: ApiClient; queryClient: QueryClient };
+type Options = {
+  userId: string;
+  store: LearnerStore;
+  api: ApiClient;
+  queryClient: QueryClient;
+  reportError: (error: unknown) => void;
+};
 
 /** Connects an open store to the query cache, the settings store and the server. */
-export function connectLearner({ userId, store, api, queryClient }: Options) {
+export function connectLearner({ userId, store, api, queryClient, reportError }: Options) {
+  /** A failed request is retried, and the store closes at sign-out. Anything else is a defect. */
+  function onError(error: unknown): void {
+    if (!(error instanceof ApiError || error instanceof StoreClosedError)) reportError(error);
+  }
+
   const syncEngine = createSyncEngine({
     store,
     transport: createSyncTransport(api),
-    onError: reportLearnerError,
+    onError,
   });
   const learner: Learner = { userId, store, syncEngine };
 
@@ -36,9 +42,9 @@ export function connectLearner({ userId, store, api, queryClient }: Options) {
     syncEngine.stop,
     store.subscribe(({ topics, lemmas }) => {
       void invalidateTopics(queryClient, userId, topics);
-      refreshLemmaSets(queryClient, learner, lemmas).catch(reportLearnerError);
+      refreshLemmaSets(queryClient, learner, lemmas).catch(onError);
     }),
-    startSettingsSync(store, userId, reportLearnerError),
+    startSettingsSync(store, userId, onError),
     onlineManager.subscribe(syncIf),
     focusManager.subscribe(syncIf),
     useSession.subscribe((session, previousSession) =>
