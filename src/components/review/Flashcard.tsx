@@ -33,7 +33,12 @@ export function Flashcard({ card, onRate }: Props) {
       {isRevealed ? (
         <RatingButtons previews={card.previews} onRate={onRate} />
       ) : (
-        <Button label={t('review.showAnswer')} onPress={revealAnswer} style={styles.button} />
+        <Button
+          testID="show-answer"
+          label={t('review.showAnswer')}
+          onPress={revealAnswer}
+          style={styles.button}
+        />
       )}
     </View>
   );

@@ -12,10 +12,10 @@ export function getFrameSources(
   token: string | null,
 ): FrameSource[] {
   const sources: FrameSource[] = [];
-  if (frameUrl !== null) {
+  if (frameUrl) {
     const headers = isApiPath(frameUrl) ? createAuthorizationHeaders(token) : undefined;
     sources.push({ uri: resolveApiUrl(frameUrl, apiBaseUrl), headers });
   }
-  if (thumbnailUrl !== null) sources.push({ uri: resolveApiUrl(thumbnailUrl, apiBaseUrl) });
+  if (thumbnailUrl) sources.push({ uri: resolveApiUrl(thumbnailUrl, apiBaseUrl) });
   return sources;
 }
