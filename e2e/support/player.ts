@@ -5,6 +5,10 @@ import type { components } from '@/src/data/generated/api';
 import { expect, type Learner } from './fixtures';
 import { API_URL } from './urls';
 
+type VideoTracks = components['schemas']['VideoTracks'];
+
+export const TRACKS_URL = /\/videos\/[^/]+\/tracks\?/;
+
 const LONG_PRESS_MS = 900;
 
 export function getButton(page: Page, name: string): Locator {
@@ -69,7 +73,7 @@ export async function fetchCues(api: Learner['api'], videoId: string, targetLang
   await expect(async () => {
     const params = { targetLang, nativeLang: 'en' };
     const response = await api.get(`/videos/${videoId}/tracks`, { params });
-    const tracks: components['schemas']['VideoTracks'] = await response.json();
+    const tracks: VideoTracks = await response.json();
     cues = tracks.target?.cues ?? [];
     expect(cues).not.toHaveLength(0);
   }).toPass();
@@ -87,4 +91,37 @@ export async function longPressWord(page: Page, word: string): Promise<void> {
 export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Changes the server's tracks on their way to the app, for states that no demo video reaches. */
+export async function changeTracks(
+  page: Page,
+  change: (tracks: VideoTracks) => Partial<VideoTracks>,
+): Promise<void> {
+  await page.route(TRACKS_URL, async (route) => {
+    const headers = { authorization: route.request().headers().authorization ?? '' };
+    const response = await route.fetch({ headers });
+    const tracks: VideoTracks = await response.json();
+    await route.fulfill({
+      headers: { 'access-control-allow-origin': '*' },
+      json: { ...tracks, ...change(tracks) },
+    });
+  });
+}
+
+/** Starts recording the video's position at each change of the current lines' text. */
+export async function recordLineChanges(page: Page) {
+  const changes = await page.getByTestId('current-lines').evaluateHandle((lineArea) => {
+    const video = document.querySelector('iframe')?.contentDocument?.querySelector('video');
+    const records: { text: string; positionMs: number }[] = [];
+    let previousText = lineArea.textContent;
+    new MutationObserver(() => {
+      const text = lineArea.textContent ?? '';
+      if (text !== previousText)
+        records.push({ text, positionMs: (video?.currentTime ?? NaN) * 1000 });
+      previousText = text;
+    }).observe(lineArea, { childList: true, characterData: true, subtree: true });
+    return records;
+  });
+  return () => changes.jsonValue();
 }

@@ -22,9 +22,14 @@ export type VideoTracks = Omit<Schemas['VideoTracks'], 'target' | 'native'> & {
 
 type LanguagePair = Schemas['LanguagePair'];
 
+/** The API client types a tuple in a response as an array. */
+type ReceivedTrack = Omit<Schemas['Track'], 'cues'> & {
+  cues: (Omit<Cue, 'tokens'> & { tokens: number[][] })[];
+};
+
 /** On the wire, a cue refers to the track's list of distinct words. */
-export function expandTrack({ words, cues, ...summary }: Schemas['Track']): Track {
-  const expandToken = ([wordIndex, start]: [number, number]): Token[] => {
+export function expandTrack({ words, cues, ...summary }: ReceivedTrack): Track {
+  const expandToken = ([wordIndex = -1, start = 0]: number[]): Token[] => {
     const word = words[wordIndex];
     return word ? [{ ...word, start, end: start + word.text.length }] : [];
   };
@@ -35,7 +40,7 @@ export function expandTrack({ words, cues, ...summary }: Schemas['Track']): Trac
 }
 
 /** An unchanged track keeps its identity, so a job's progress does not render the transcript again. */
-function updateTrack(previous: Track | null | undefined, received: Schemas['Track'] | null) {
+function updateTrack(previous: Track | null | undefined, received: ReceivedTrack | null) {
   if (received === null) return null;
   const isUnchanged =
     previous?.id === received.id &&
