@@ -46,7 +46,7 @@ _SYNTAX = Syntax(
         "modal": "kunnen zullen willen moeten mogen laten",
     },
     transitions={
-        "noun": {"infinitive": 1.5, "participle": 1.5, "adjective": 0.6},
+        "noun": {"noun": 0.4, "infinitive": 1.5, "participle": 1.5, "adjective": 0.6},
         "preposition": {"infinitive": 0.1, "finite": 0.05},
         "determiner": {"adjective": 3, "participle": 1},
         "adjective": {"noun": 3, "finite": 0.4},

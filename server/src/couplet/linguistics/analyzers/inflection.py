@@ -11,15 +11,16 @@ class SuffixRules:
     """Rewrites the end of a form; each key is a pattern, each value its space-separated results."""
 
     def __init__(self, rules: Mapping[str, str] | None = None) -> None:
+        # Format strings are several times as fast as `re.Match.expand`.
         self._rules = [
-            (re.compile(f"(?:{pattern})$"), replacements.split(" "))
+            (re.compile(f"(?:{pattern})$"), re.sub(r"\\(\d)", r"{\1}", replacements).split(" "))
             for pattern, replacements in (rules or {}).items()
         ]
 
     def apply(self, form: str) -> list[str]:
         """Return every rewriting of `form`, in rule order."""
         return [
-            form[: match.start()] + (match.expand(suffix) if "\\" in suffix else suffix)
+            form[: match.start()] + suffix.format(match.group(), *match.groups(""))
             for pattern, suffixes in self._rules
             if (match := pattern.search(form))
             for suffix in suffixes

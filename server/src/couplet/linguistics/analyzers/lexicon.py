@@ -13,7 +13,7 @@ from couplet.linguistics.normalization import normalize_key
 # The frequency lists stop at one occurrence per million words.
 UNLISTED_FREQUENCY = 2e-7
 
-_LEMMA_CACHE_SIZE = 4096
+_LEMMA_CACHE_SIZE = 16_384
 _MIN_COMMON_FREQUENCY = 1e-5
 _SUMMED_FORM_COUNT = 10_000
 
@@ -41,7 +41,8 @@ class Lexicon:
 
     def get_frequency(self, form: str) -> float:
         """Return the share of `form` in running text, or 0 if it is rare."""
-        return self._frequencies.get(normalize_key(form, self._lang).casefold(), 0.0)
+        key = form if form.isascii() and form.islower() else normalize_key(form, self._lang).casefold()
+        return self._frequencies.get(key, 0.0)
 
     def is_more_frequent(self, form: str, base: str, min_ratio: float) -> bool:
         """Return whether `form` is over `min_ratio` times as frequent as `base`, beyond list noise."""

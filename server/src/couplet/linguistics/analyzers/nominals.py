@@ -33,9 +33,11 @@ class NominalFinder:
                 Candidate(adjective, "adjective", weight * share),
             ]
         is_noun = self._lexicon.is_more_frequent(singular, bases[0], 1)
+        is_listed_noun = self._lexicon.get_lemma(form) == singular != bases[0]
+        noun_share = 3 if is_noun else 1 if is_listed_noun else 0.25
         adjective_weight = (participle.weight + weight) * self._inflection.participle_adjective_share
         return [
-            Candidate(singular, "noun", weight * (3 if is_noun else 0.25)),
+            Candidate(singular, "noun", weight * noun_share),
             Candidate(bases[0], "adjective", adjective_weight * (0.03 if is_noun else 1)),
         ]
 
@@ -50,6 +52,8 @@ class NominalFinder:
             return adjective, 0.4 if self._lexicon.is_more_frequent(singular, adjective, 2.5) else 0.9
         if bases[0] == singular or self._lexicon.is_more_frequent(singular, bases[0], 2):
             return singular, 0.05
+        if listed_lemma == singular:
+            return bases[0], 0.1
         return bases[0], 0.65 if bases[0] == listed_lemma else 0.3
 
     def _is_adjective(self, lemma: str) -> bool:

@@ -47,7 +47,7 @@ _SYNTAX = Syntax(
     },
     transitions={
         "noun": {"adjective": 3, "participle": 0.5},
-        "finite": {"participle": 0.3},
+        "finite": {"participle": 0.15},
         "degree_adverb": {"participle": 0.1},
         "preverbal_pronoun": {"conjunction": 0.3},
         "copula": {"participle": 15, "adjective": 1.5},
@@ -84,12 +84,19 @@ _INFLECTION = Inflection(
         "gerund": ".*(?:a|ie|ye)ndo",
     },
     singulars=SuffixRules(
-        {"(?<=[aeiouáé])s": "", "(?<=[^aeo])es": "", "ces": "z", "ones": "ón", "ines": "ín", "eses": "és"}
+        {
+            "(?<=[aeiouáé])(?<!ione)s": "",
+            "(?<=[^aeo])es": "",
+            "ces": "z",
+            "ones": "ón",
+            "ines": "ín",
+            "eses": "és",
+        }
     ),
     plurals=SuffixRules({"(?<=[aeo])": "s", "(?<=[lrnd])": "es"}),
     adjective_bases=SuffixRules({"a": "o", "(?<=or|ol)a": "", "esa": "és", "ana": "án"}),
     adjective_probes=SuffixRules({"o": "amente ísimo", "(?<=[elrz])": "mente"}),
-    adjective_pattern=".{3,}(?:os|ic|iv|ari|an|pe)o|.{3,}(?:án|és|ol)|.{3,}(?:al|ble|nte)",
+    adjective_pattern=".{3,}(?:os|ic|iv|ari|ori|an|pe)o|.{3,}(?:án|és|ol)|.{3,}(?:al|ble|nte)",
     adverb_pattern=".{4,}mente",
     has_feminine_nouns=True,
     participle_adjective_share=2.2,

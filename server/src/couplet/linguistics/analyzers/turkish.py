@@ -131,7 +131,7 @@ class _TurkishMorphology:
             frequency = self._get_verb_frequency(stem)
             if root and stem.startswith(root) and _VOICE_SUFFIXES.fullmatch(stem, len(root)):
                 lemma_stem = self._remove_voice_suffixes(stem, root)
-                weight = 10 * self._get_verb_frequency(stem if frequency else lemma_stem)
+                weight = 10 * frequency or 0.5 * self._get_verb_frequency(lemma_stem)
             elif root:
                 lemma_stem = stem
                 weight = frequency * (10 if frequency > self._get_verb_frequency(root) > 0 else 0.1)

@@ -9,7 +9,7 @@ from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 
 MIN_COMMON_VERB_FREQUENCY = 3e-6
 
-_VERB_CACHE_SIZE = 4096
+_VERB_CACHE_SIZE = 8192
 _LISTED_LEMMA_PREFERENCE = 10
 
 
@@ -40,6 +40,7 @@ class VerbFinder:
         tags = self._get_tags(form, lemma)
         is_certain = lemma == listed_lemma or tags == ["participle"]
         weight = max(weights[lemma], self._estimate_from_paradigm(form, lemma))
+        weight = min(weight, 3 * (self._lexicon.get_frequency(form) + 5 * UNLISTED_FREQUENCY))
         weight = self._adjust_to_form(weight, form, lemma, is_certain)
         return [Candidate(lemma, tag, weight / len(tags)) for tag in tags]
 
@@ -55,6 +56,8 @@ class VerbFinder:
 
     def _compute_verb_frequency(self, lemma: str) -> float:
         """Return the frequency of the probe forms of `lemma`, or 0 if it is not a verb."""
+        if not self._lexicon.get_lemma(lemma):
+            return 0.0
         probes = set(self._inflection.verb_probes.apply(lemma))
         listed_probes = [probe for probe in probes if self._lexicon.get_lemma(probe) == lemma]
         if not listed_probes:
