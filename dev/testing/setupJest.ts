@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,5 +20,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 setUpTests();
+
+// The first render of a test file also loads React Native's lazy modules.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());
