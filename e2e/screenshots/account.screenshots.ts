@@ -6,7 +6,6 @@ import { openEmailForm, submitEmail } from '../support/signInSteps';
 import { API_URL } from '../support/urls';
 
 const SETTINGS_PAGES = [
-  '',
   'subtitles',
   'review',
   'subscription',
@@ -18,6 +17,8 @@ const SETTINGS_PAGES = [
   'about',
   'licences',
 ];
+
+test.describe.configure({ timeout: 240_000 });
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).click();
@@ -32,6 +33,16 @@ async function capturePath(page: Page, path: string, name: string): Promise<void
   await page.goto(path);
   await expect(page.getByRole('heading').last()).toBeVisible();
   await page.waitForLoadState('networkidle');
+  await captureScreen(page, name);
+}
+
+/** Navigates within the running app, which is much faster than loading it again. */
+async function captureNextPath(page: Page, path: string, name: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
   await captureScreen(page, name);
 }
 
@@ -74,10 +85,10 @@ test('sign-in failures', async ({ page, context }) => {
 });
 
 test('settings pages', async ({ page, signIn }) => {
-  test.slow();
   await signIn();
+  await capturePath(page, '/settings', 'settings-main');
   for (const name of SETTINGS_PAGES) {
-    await capturePath(page, `/settings/${name}`, `settings-${name || 'main'}`);
+    await captureNextPath(page, `/settings/${name}`, `settings-${name}`);
   }
 });
 
@@ -109,14 +120,9 @@ test('expired session', async ({ page, signIn }) => {
 
 test('paywall reasons', async ({ page, signIn }) => {
   await signIn();
-  for (const reason of [
-    'upgrade',
-    'translationLimit',
-    'grammarLimit',
-    'aiSubtitles',
-    'aiTranslation',
-  ]) {
-    await capturePath(page, `/premium/${reason}`, `paywall-${reason}`);
+  await capturePath(page, '/premium/upgrade', 'paywall-upgrade');
+  for (const reason of ['translationLimit', 'grammarLimit', 'aiSubtitles', 'aiTranslation']) {
+    await captureNextPath(page, `/premium/${reason}`, `paywall-${reason}`);
   }
 });
 
@@ -147,7 +153,7 @@ test('paywall outcomes', async ({ page, signIn }) => {
 
   await pressButton(page, 'Restore purchase');
   await captureText(page, 'Your purchase is restored.', 'paywall-restored');
-  await capturePath(page, '/settings/subscription', 'settings-subscription-trial');
+  await captureNextPath(page, '/settings/subscription', 'settings-subscription-trial');
 
   await page.evaluate(() => fakeBilling.expirePurchase());
   await page.goto('/premium/aiSubtitles');
@@ -182,9 +188,9 @@ for (const { name, options, interfaceLang } of VARIANTS) {
 
       await signIn({ settings: { interfaceLang, nativeLang: interfaceLang } });
       await capturePath(page, '/settings', `settings-main-${name}`);
-      await capturePath(page, '/settings/subtitles', `settings-subtitles-${name}`);
-      await capturePath(page, '/settings/review', `settings-review-${name}`);
-      await capturePath(page, '/premium/translationLimit', `paywall-${name}`);
+      await captureNextPath(page, '/settings/subtitles', `settings-subtitles-${name}`);
+      await captureNextPath(page, '/settings/review', `settings-review-${name}`);
+      await captureNextPath(page, '/premium/translationLimit', `paywall-${name}`);
     });
   });
 }

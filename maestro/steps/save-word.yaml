@@ -1,0 +1,13 @@
+appId: app.couplet.mobile
+---
+- tapOn: .*Un día en el mercado.*
+- extendedWaitUntil:
+    visible: mercado
+    timeout: 20000
+- tapOn: mercado
+- tapOn: Save
+- assertVisible: Saved
+- tapOn:
+    text: Close
+    below: mercado
+- tapOn: Close
