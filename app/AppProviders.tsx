@@ -8,16 +8,24 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DirectionView, ToastHost } from '@/src/components/ui';
 import { i18n } from '@/src/i18n/i18n';
 import { ServicesContext, type Services } from '@/src/services/services';
-import { useSettings } from '@/src/storage/settingsStore';
-import { ThemeProvider } from '@/src/theme';
-import { getTextDirection } from '@/src/utils/languages';
+import { ThemeProvider, useTheme } from '@/src/theme';
+
+function RootView({ children }: { children: ReactNode }) {
+  const { colors, direction } = useTheme();
+  return (
+    <DirectionView
+      direction={direction}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {children}
+    </DirectionView>
+  );
+}
 
 type Props = { services: Services; children: ReactNode };
 
 /** The providers that do not depend on who is signed in. */
 export function AppProviders({ services, children }: Props) {
-  const direction = useSettings((settings) => getTextDirection(settings.interfaceLang));
-
   useEffect(() => onlineManager.setEventListener(services.watchConnectivity), [services]);
 
   useEffect(() => {
@@ -33,9 +41,7 @@ export function AppProviders({ services, children }: Props) {
         <ThemeProvider>
           <GestureHandlerRootView style={styles.fill}>
             <SafeAreaProvider>
-              <DirectionView direction={direction} style={styles.fill}>
-                {children}
-              </DirectionView>
+              <RootView>{children}</RootView>
               <ToastHost />
             </SafeAreaProvider>
           </GestureHandlerRootView>

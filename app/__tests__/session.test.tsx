@@ -10,8 +10,8 @@ import { createTestServices, type TestServices } from '@/dev/testing/testService
 import { useSession } from '@/src/services/session/sessionStore';
 import { openLearnerStore } from '@/src/storage/learnerStore';
 
-function openStore({ learnerStorage, api, clock }: TestServices) {
-  return openLearnerStore(learnerStorage, api.account.user.id, clock);
+function openStore(services: TestServices, userId = services.api.account.user.id) {
+  return openLearnerStore(services.learnerStorage, userId, services.clock);
 }
 
 async function createDeviceWithWord() {
@@ -21,8 +21,8 @@ async function createDeviceWithWord() {
   return services;
 }
 
-async function readStoredLemmas(services: TestServices) {
-  const store = await openStore(services);
+async function readStoredLemmas(services: TestServices, userId?: string) {
+  const store = await openStore(services, userId);
   return store.read((reader) => reader.getAll('SELECT lemma FROM words'));
 }
 
@@ -34,6 +34,12 @@ async function pressButton(name: string | RegExp) {
 async function waitForSignOut({ tokenStorage }: TestServices) {
   await screen.findByText('Get started');
   await waitFor(async () => expect(await tokenStorage.readToken()).toBeNull());
+}
+
+async function signInAgain() {
+  await pressButton('Send code');
+  const codeField = await screen.findByLabelText('6-digit code');
+  await act(async () => fireEvent.changeText(codeField, SIGN_IN_CODE));
 }
 
 async function confirmDeletion(text: string) {
@@ -84,12 +90,23 @@ test('an expired session asks for a code and keeps the local words', async () =>
   services.api.failNextRequest('GET /me', new HttpError(401, 'session_expired'));
   await renderApp(services);
 
-  await pressButton('Send code');
-  const codeField = await screen.findByLabelText('6-digit code');
-  await act(async () => fireEvent.changeText(codeField, SIGN_IN_CODE));
+  await signInAgain();
 
   expect(await screen.findByLabelText('Review, 1 card due')).toBeVisible();
   expect(useSession.getState().status).toBe('signedIn');
+});
+
+test('signing in again to a new account wipes the data of the deleted one', async () => {
+  const services = await createDeviceWithWord();
+  const deletedUser = services.api.account.user;
+  services.api.account.user = { ...deletedUser, id: 'new-account' };
+  services.api.failNextRequest('GET /me', new HttpError(401, 'session_expired'));
+  await renderApp(services);
+
+  await signInAgain();
+
+  await waitFor(() => expect(useSession.getState().user?.id).toBe('new-account'));
+  expect(await readStoredLemmas(services, deletedUser.id)).toEqual([]);
 });
 
 test('signing out offline warns of unsynced changes and keeps them on the device', async () => {

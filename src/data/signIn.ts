@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/src/services/services';
-import { startSession } from '@/src/services/session/sessionLifecycle';
+import { endSession, startSession } from '@/src/services/session/sessionLifecycle';
+import { useSession } from '@/src/services/session/sessionStore';
 import { useSettings } from '@/src/storage/settingsStore';
 
 import { getData } from './apiClient';
@@ -27,6 +28,7 @@ export function useVerifyCode(email: string) {
   const services = useServices();
   const queryClient = useQueryClient();
   const settings = useSettings();
+  const previousUserId = useSession((session) => session.user?.id);
 
   return useMutation({
     networkMode: 'online',
@@ -35,6 +37,10 @@ export function useVerifyCode(email: string) {
       const signIn = await getData(
         api.POST('/auth/code/verify', { body: { email, code, profile } }),
       );
+      // Signing in again gives another id only if the expired session's account has been deleted.
+      if (previousUserId !== undefined && previousUserId !== signIn.user.id) {
+        await endSession(services, { shouldWipeData: true });
+      }
       await startSession(services, signIn, {
         ...convertProfileToSettings(signIn.user),
         interfaceLang: settings.interfaceLang,

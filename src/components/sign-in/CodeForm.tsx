@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -90,7 +90,7 @@ export function CodeForm({ header, email, onChangeEmail, onSignedIn }: Props) {
         error={getError()}
         value={field.value}
         autoFocus
-        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        autoComplete="one-time-code"
         inputMode="numeric"
         onChangeText={changeCode}
         onSubmitEditing={submit}

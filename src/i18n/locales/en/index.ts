@@ -10,7 +10,6 @@ import progress from './progress.json';
 import reminders from './reminders.json';
 import review from './review.json';
 import settings from './settings.json';
-import sync from './sync.json';
 import wordSheet from './wordSheet.json';
 import words from './words.json';
 
@@ -27,7 +26,6 @@ export const en = {
   reminders,
   review,
   settings,
-  sync,
   wordSheet,
   words,
 };
