@@ -11,7 +11,9 @@ from contextlib import contextmanager, suppress
 from pathlib import Path
 
 import httpx
+from pydantic import SecretStr
 
+from couplet.settings import Settings
 from couplet.task_queue import Queue
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -24,6 +26,14 @@ Process = subprocess.Popen[bytes]
 def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as server:
         return int(server.getsockname()[1])
+
+
+def export_settings(settings: Settings) -> dict[str, str]:
+    """Return the environment variables that give a child process the values set in `settings`."""
+    return {
+        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+        for name, value in settings.model_dump(exclude_unset=True, exclude_none=True).items()
+    }
 
 
 def kill_process_group(process: Process) -> None:
