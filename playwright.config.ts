@@ -33,6 +33,7 @@ export default defineConfig({
       testMatch: '*.screenshots.ts',
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.benchmark.ts' },
   ],
   webServer: USES_RUNNING_STACK
     ? []

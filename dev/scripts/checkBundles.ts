@@ -17,7 +17,10 @@ const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]
 execFileSync(
   'expo',
   ['export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-  { stdio: ['ignore', 'ignore', 'inherit'] },
+  {
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  },
 );
 
 for (const platform of PLATFORMS) {
