@@ -1,7 +1,7 @@
 import pytest
 
 from couplet.providers.video_source import VideoSourceError
-from couplet.subtitles.fetching import MAX_FETCH_ATTEMPTS, claim_fetches
+from couplet.subtitles.fetching import MAX_FETCH_ATTEMPTS, claim_fetches, import_captions
 from couplet.subtitles.tasks import sweep_caption_fetches
 from couplet.videos.models import Video
 from dev.sample_videos import create_video
@@ -83,6 +83,22 @@ def test_a_blocked_source_gives_a_retryable_state_and_keeps_has_captions(open_vi
     source.error = VideoSourceError("source_blocked", "not a bot")
     tracks = open_video()
     assert (tracks["captionState"], tracks["video"]["hasCaptions"]) == ("fetch_failed", True)
+
+
+def test_a_known_track_that_is_now_withheld_fails_once(open_video, source, session):
+    create_video(session, id=VIDEO_ID, caption_langs=["en", "es"])
+    session.commit()
+    source.add_video(VIDEO_ID, {"es": ["Hola."]}, are_captions_withheld=True)
+    assert open_video()["nativeCaptionState"] == "fetch_failed"
+
+
+def test_importing_a_pasted_video_scores_the_track_that_it_already_has(open_video, source, runtime, session):
+    metadata = source.add_video(VIDEO_ID, BOTH_TRACKS, lang=None)
+    open_video()
+    session.get(Video, VIDEO_ID).lang = "es"
+    session.commit()
+    import_captions(runtime, metadata, "es")
+    assert open_video()["video"]["difficulty"] is not None
 
 
 def test_a_retry_fetches_again(open_video, source, client):

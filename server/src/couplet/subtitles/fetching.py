@@ -8,16 +8,16 @@ from sqlalchemy import delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from couplet.errors import CoupletError
-from couplet.providers.video_source import VideoMetadata, VideoSourceError
+from couplet.errors import CoupletError, InvalidInputError
+from couplet.providers.video_source import CaptionListing, VideoMetadata, VideoSourceError
 from couplet.runtime import Runtime
-from couplet.subtitles.captions import CaptionSet
-from couplet.subtitles.ingestion import prepare_cues, store_native_track
+from couplet.subtitles.captions import CaptionSet, PreparedCue
+from couplet.subtitles.ingestion import prepare_cues, score_video, store_native_track
 from couplet.subtitles.models import CaptionFetch, SubtitleTrack
 from couplet.subtitles.parsing import parse_captions
 from couplet.videos.language_tags import get_base_language, select_caption_listing
 from couplet.videos.refresh import refresh_video
-from couplet.videos.service import lock_video
+from couplet.videos.service import lock_video, may_have_captions
 
 MAX_FETCH_ATTEMPTS = 3
 FAILURE_RETENTION = timedelta(minutes=5)
@@ -31,28 +31,34 @@ def import_captions(runtime: Runtime, metadata: VideoMetadata, lang: str) -> boo
 
     The video's row must exist. Raise VideoSourceError when the track exists, or may, but was not obtained.
     """
-    with runtime.create_session() as session:
+    with runtime.create_session.begin() as session:
         if has_native_track(session, metadata.id, lang):
+            # The track can have been stored before the spoken language was known.
+            score_video(session, metadata.id, lang)
             return True
     listing = select_caption_listing(metadata.captions, lang)
-    if listing is None:
-        if metadata.are_captions_withheld and metadata.lang in {None, get_base_language(lang)}:
+    cues = download_cues(runtime, listing, lang) if listing else []
+    with runtime.create_session.begin() as session:
+        video = lock_video(session, metadata.id)
+        if listing and cues:
+            if not has_native_track(session, metadata.id, lang):
+                store_native_track(session, metadata.id, lang, cues, listing.is_automatic)
+            return True
+        if listing:
+            # A track of only `[Music]` is no track, and must not be fetched on every request.
+            video.caption_langs = [other for other in video.caption_langs if other != get_base_language(lang)]
+        if may_have_captions(video, lang):
             raise VideoSourceError("captions_withheld", f"The source withheld the captions of {metadata.id}")
-        return False
+    return False
+
+
+def download_cues(runtime: Runtime, listing: CaptionListing, lang: str) -> list[PreparedCue]:
     content = runtime.providers.video_source.download_captions(listing)
     try:
         captions = parse_captions(content).captions
-    except CoupletError as error:
-        raise VideoSourceError("source_failed", f"The captions of {metadata.id} are unreadable") from error
-    cues = prepare_cues(CaptionSet(captions, listing.is_automatic), lang)
-    with runtime.create_session.begin() as session:
-        video = lock_video(session, metadata.id)
-        if not cues:
-            # A track of only `[Music]` is no track, and must not be fetched on every request.
-            video.caption_langs = [other for other in video.caption_langs if other != get_base_language(lang)]
-        elif not has_native_track(session, metadata.id, lang):
-            store_native_track(session, metadata.id, lang, cues, listing.is_automatic)
-    return bool(cues)
+    except InvalidInputError as error:
+        raise VideoSourceError("source_failed", f"The source's {lang} caption file is unreadable") from error
+    return prepare_cues(CaptionSet(captions, listing.is_automatic), lang)
 
 
 def has_native_track(session: Session, video_id: str, lang: str) -> bool:

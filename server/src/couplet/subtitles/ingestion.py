@@ -99,16 +99,20 @@ def append_cues(session: Session, track: SubtitleTrack, cues: Sequence[PreparedC
 
 
 def finish_track(session: Session, track: SubtitleTrack) -> None:
-    """Mark `track` as ready. If learners now study from it, it sets the video's vocabulary and score."""
+    """Mark `track` as ready, and score the video again."""
     track.status = "ready"
     track.progress = 1
     track.failure_code = None
     track.lease_expires_at = None
-    lang = track.lang
-    if track.origin == "machine_translated" or not is_target_language(lang):
-        return
-    video = lock_video(session, track.video_id)
-    if select_target_track(list_tracks(session, video.id), lang) is not track:
+    if track.origin != "machine_translated":
+        score_video(session, track.video_id, track.lang)
+
+
+def score_video(session: Session, video_id: str, lang: str) -> None:
+    """Store the vocabulary of the best ready track in `lang` and, if `lang` is spoken, the difficulty."""
+    video = lock_video(session, video_id)
+    track = select_target_track(list_tracks(session, video_id), lang)
+    if track is None or track.status != "ready" or not is_target_language(lang):
         return
     cues = load_tokenized_cues(session, track)
     session.execute(delete(VideoVocabulary).filter_by(video_id=video.id, lang=lang))

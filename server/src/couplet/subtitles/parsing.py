@@ -72,7 +72,9 @@ def read_webvtt_cues(text: str) -> list[Caption]:
     if document.parse_issues:
         issue = document.parse_issues[0]
         raise UnreadableCaptionsError(f"Invalid WebVTT at {issue.lines[0][:60]!r}: {issue.message}")
-    return [Caption(cue.start_in_milliseconds, cue.end_in_milliseconds, cue.raw_text) for cue in document]
+    return [
+        Caption(cue.start_in_milliseconds, cue.end_in_milliseconds, cue.raw_text) for cue in document.captions
+    ]
 
 
 def read_srt_cues(text: str) -> list[Caption]:

@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 from couplet.subtitles.models import CaptionFetch, SubtitleTrack
 from couplet.subtitles.schemas import CaptionState, LanguagePair
 from couplet.subtitles.selection import list_tracks, select_native_track, select_target_track
-from couplet.videos.language_tags import get_base_language
 from couplet.videos.models import Video
+from couplet.videos.service import may_have_captions
 
 
 @dataclass(frozen=True)
@@ -64,11 +64,7 @@ class VideoState:
 
     def is_offered(self, lang: str) -> bool:
         video = self.video
-        if video is None:
-            return True
-        base_language = get_base_language(lang)
-        may_be_withheld = video.are_captions_withheld and video.lang in {None, base_language}
-        return not video.unavailable_reason and (base_language in video.caption_langs or may_be_withheld)
+        return video is None or (not video.unavailable_reason and may_have_captions(video, lang))
 
     def get_caption_state(self, lang: str) -> CaptionState:
         fetch_status = self.fetch_statuses.get(lang)

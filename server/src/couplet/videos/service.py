@@ -54,6 +54,13 @@ def store_metadata(session: Session, metadata: VideoMetadata, now: datetime) -> 
     return video
 
 
+def may_have_captions(video: Video, lang: str) -> bool:
+    """Return whether the source lists captions in `lang`, or withheld tracks and `lang` can be spoken."""
+    base_language = get_base_language(lang)
+    may_be_withheld = video.are_captions_withheld and video.lang in {None, base_language}
+    return base_language in video.caption_langs or may_be_withheld
+
+
 def mark_unavailable(session: Session, video_id: str, reason: UnavailableReason, now: datetime) -> Video:
     """Record that the source itself reports `video_id` as unavailable, which hides and flags it."""
     video = lock_or_create_video(session, video_id, now)
