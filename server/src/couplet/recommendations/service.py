@@ -5,12 +5,12 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import select
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from couplet.errors import InvalidInputError
 from couplet.linguistics.frameworks import FRAMEWORK_LEVELS, get_framework
-from couplet.linguistics.normalization import normalize_key
 from couplet.recommendations.schemas import LearnerLevel, RecommendedVideo
 from couplet.subtitles.lemma_counts import LEMMA_COUNT_TYPE, get_lemma_id
 from couplet.subtitles.models import VideoVocabulary
@@ -39,10 +39,8 @@ def load_learner_vocabulary(session: Session, user_id: UUID, level: LearnerLevel
     threshold = level.level_threshold or levels[0]
     if threshold not in levels:
         raise InvalidInputError("invalid_request", f"levelThreshold must be one of {', '.join(levels)}")
-    lemma_keys = (
-        normalize_key(lemma, level.lang) for lemma in get_known_lemmas(session, user_id, level.lang)
-    )
-    lemma_ids = np.fromiter(map(get_lemma_id, lemma_keys), dtype=np.uint32)
+    lemmas = get_known_lemmas(session, user_id, level.lang)
+    lemma_ids = np.fromiter(map(get_lemma_id, lemmas), dtype=np.uint32)
     return LearnerVocabulary(level.lang, lemma_ids, levels.index(threshold))
 
 
@@ -85,9 +83,9 @@ def recommend_videos(session: Session, vocabulary: LearnerVocabulary) -> list[Re
 def score_candidates(session: Session, vocabulary: LearnerVocabulary) -> dict[str, float]:
     """Score an even sample of the catalog, then the videos whose difficulty is nearest to its best ones."""
     is_candidate = IS_LISTED & (Video.lang == vocabulary.lang) & Video.difficulty.is_not(None)
-    video_ids = session.scalars(
-        select(Video.id).where(is_candidate).order_by(Video.difficulty, Video.id)
-    ).all()
+    # One array is read several times faster than a row per video.
+    ordered_ids = func.array_agg(aggregate_order_by(Video.id, Video.difficulty, Video.id))
+    video_ids: list[str] = session.scalar(select(ordered_ids).where(is_candidate)) or []
     sampled_indexes = {
         video_ids[index]: index for index in range(0, len(video_ids), len(video_ids) // SAMPLE_SIZE + 1)
     }

@@ -1,16 +1,23 @@
 """Builds the body and the ETag of the tracks response."""
 
+from collections import Counter
+from collections.abc import Iterable
 from hashlib import sha256
 from typing import Any
 
 import orjson
-from sqlalchemy import select
+from sqlalchemy import literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
 from couplet.subtitles.models import Cue
 from couplet.subtitles.schemas import Track, TrackSummary, VideoTracks
 from couplet.subtitles.state import VideoState
 from couplet.videos.schemas import VideoSummary
+
+# The fields with few values come first, so that sorted words share long prefixes.
+WORD_FIELDS = ("pos", "level", "isLevelEstimated", "lemma", "text", "reading", "lemmaReading", "ruby")
+SHORT_INDEX_COUNT = 100
 
 
 def build_outline(state: VideoState) -> VideoTracks:
@@ -46,23 +53,34 @@ def serialize_tracks(session: Session, outline: VideoTracks) -> bytes:
 
 
 def load_cues(session: Session, track: Track, with_tokens: bool) -> dict[str, Any]:
-    columns = [Cue.index, Cue.sentence_index, Cue.start_ms, Cue.end_ms, Cue.text]
-    query = select(*columns, Cue.tokens) if with_tokens else select(*columns)
-    word_indexes: dict[bytes, int] = {}
-
-    def pack_token(token: dict[str, Any]) -> tuple[int, int]:
-        start, _ = token.pop("start"), token.pop("end")
-        return word_indexes.setdefault(orjson.dumps(token), len(word_indexes)), start
-
+    tokens_column = Cue.tokens if with_tokens else literal([], JSONB)
+    rows = session.execute(
+        select(Cue.index, Cue.sentence_index, Cue.start_ms, Cue.end_ms, Cue.text, tokens_column)
+        .where(Cue.track_id == track.id)
+        .order_by(Cue.index)
+    ).all()
+    token_lists = [[(serialize_word(token), token["start"]) for token in row[-1]] for row in rows]
+    words = order_words(word for tokens in token_lists for word, _ in tokens)
+    word_indexes = {word: index for index, word in enumerate(words)}
     cues = [
         {
-            "index": row[0],
-            "sentenceIndex": row.sentence_index,
-            "startMs": row.start_ms,
-            "endMs": row.end_ms,
-            "text": row.text,
-            "tokens": [pack_token(token) for token in row.tokens] if with_tokens else [],
+            "index": index,
+            "sentenceIndex": sentence_index,
+            "startMs": start_ms,
+            "endMs": end_ms,
+            "text": text,
+            "tokens": [(word_indexes[word], start) for word, start in tokens],
         }
-        for row in session.execute(query.where(Cue.track_id == track.id).order_by(Cue.index))
+        for (index, sentence_index, start_ms, end_ms, text, _), tokens in zip(rows, token_lists, strict=True)
     ]
-    return {"words": [orjson.Fragment(word) for word in word_indexes], "cues": cues}
+    return {"words": [orjson.Fragment(word) for word in words], "cues": cues}
+
+
+def serialize_word(token: dict[str, Any]) -> bytes:
+    return orjson.dumps({name: token[name] for name in WORD_FIELDS if name in token})
+
+
+def order_words(words: Iterable[bytes]) -> list[bytes]:
+    """Order the distinct `words` for compression: short indexes for frequent ones, similar ones adjacent."""
+    by_frequency = [word for word, _ in Counter(words).most_common()]
+    return by_frequency[:SHORT_INDEX_COUNT] + sorted(by_frequency[SHORT_INDEX_COUNT:])
