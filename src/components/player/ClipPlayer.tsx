@@ -7,6 +7,7 @@ import { ThemeProvider, useTheme } from '@/src/theme';
 import { EmbeddedPlayer } from './EmbeddedPlayer';
 import { PlaybackFailure } from './PlaybackFailure';
 import { MIN_VIDEO_SIZE, VIDEO_ASPECT_RATIO } from './playerLayout';
+import { UnavailableVideo } from './UnavailableVideo';
 
 export type ClipPlayerHandle = { replay: () => void };
 
@@ -47,7 +48,11 @@ export function ClipPlayer({ ref, videoId, title, startMs, endMs, style }: Props
         </View>
       ) : (
         <ThemeProvider scheme="player">
-          <PlaybackFailure failure={failure} onRetry={player.retry} />
+          {failure.kind === 'unavailable' ? (
+            <UnavailableVideo videoId={videoId} playerErrorCode={failure.code} isCompact />
+          ) : (
+            <PlaybackFailure onRetry={player.retry} />
+          )}
         </ThemeProvider>
       )}
     </View>

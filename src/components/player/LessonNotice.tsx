@@ -42,10 +42,18 @@ export function LessonNotice({ tracks, requests }: Props) {
   if (translation && isJobActive(translation)) {
     return <JobProgress label={t('player.ai.translating')} progress={translation.progress} />;
   }
-  if (transcription?.status === 'failed' && transcription.id === target?.id) {
+  // Jobs are shared, so another learner's failure matters only if it left these lines unfinished.
+  const isUnfinished = transcription?.id === target?.id;
+  if (
+    transcription?.status === 'failed' &&
+    (isUnfinished || requests.lastRequest === 'transcription')
+  ) {
     const { canRetry } = describeTranscriptionFailure(transcription, t);
     return (
-      <Notice icon="alert-circle-outline" message={t('player.ai.incomplete')}>
+      <Notice
+        icon="alert-circle-outline"
+        message={isUnfinished ? t('player.ai.incomplete') : t('player.ai.failed')}
+      >
         {canRetry && requests.canTranscribe && (
           <Button
             variant="text"

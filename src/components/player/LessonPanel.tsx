@@ -120,6 +120,7 @@ export function LessonPanel({
             lesson={lesson}
             lines={lines}
             isNativeHidden={isNativeHidden}
+            isShort={layout.isCompact}
             header={
               <KnownShareRow
                 lesson={lesson}

@@ -72,6 +72,10 @@ export function MissingCaptions({ tracks, requests }: Props) {
     );
   }
 
+  const title =
+    captionState === 'other_language'
+      ? t('player.captions.otherLanguage')
+      : t('player.captions.none');
   const spokenLang = getBaseLanguage(video?.lang ?? targetLang);
   if (spokenLang !== targetLang) {
     const isLearnable = isTargetLanguage(spokenLang) && spokenLang !== getBaseLanguage(nativeLang);
@@ -85,17 +89,13 @@ export function MissingCaptions({ tracks, requests }: Props) {
       <StateView
         isCompact
         icon="language-outline"
-        title={t('player.captions.otherLanguage')}
+        title={title}
         message={t('player.ai.reasons.wrong_spoken_language')}
         action={switchAction}
       />
     );
   }
 
-  const title =
-    captionState === 'other_language'
-      ? t('player.captions.otherLanguage')
-      : t('player.captions.none');
   if (!requests.canTranscribe) {
     return (
       <StateView

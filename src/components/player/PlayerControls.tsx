@@ -147,8 +147,8 @@ const styles = StyleSheet.create({
   timeline: { flexDirection: 'row', paddingStart: spacing.margin, paddingEnd: spacing.sm },
   replay: { transform: [{ scaleX: -1 }] },
   transport: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  paddedTransport: { paddingHorizontal: spacing.xs },
-  play: { width: 60, height: 60 },
+  paddedTransport: { paddingHorizontal: 2 },
+  play: { width: 58, height: 58 },
   smallPlay: { width: 48, height: 48 },
   centredTriangle: { paddingStart: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Cue } from '@/src/data/tracks';
 import type { LineController } from '@/src/services/player/lineController';
 import { useLineState } from '@/src/services/player/useLines';
-import { spacing } from '@/src/theme';
+import { spacing, useTheme } from '@/src/theme';
 
 import { HintButton } from './HintButton';
 import { getNativeText, type Lesson } from './lesson';
@@ -21,6 +22,8 @@ type Props = {
   lesson: Lesson;
   lines: LineController;
   isNativeHidden: boolean;
+  /** Keeps the current row at the top, not in the middle, of a list too short for three rows. */
+  isShort: boolean;
   header: ReactElement;
   onLongPress?: (cue: Cue) => void;
 };
@@ -36,8 +39,9 @@ function FollowingRow({ lines, ...rowProps }: FollowingRowProps) {
 }
 
 /** All lines of the video. It follows playback until the learner scrolls. */
-export function Transcript({ lesson, lines, isNativeHidden, header, onLongPress }: Props) {
+export function Transcript({ lesson, lines, isNativeHidden, isShort, header, onLongPress }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const { getHighlight } = useWordMarks(lesson.lang);
   const listRef = useRef<FlashListRef<Cue>>(null);
@@ -49,14 +53,15 @@ export function Transcript({ lesson, lines, isNativeHidden, header, onLongPress 
     function scrollToLine(index: number, isNearby: boolean): void {
       const animated = isNearby && !isMotionReduced;
       if (index <= 0) listRef.current?.scrollToOffset({ offset: 0, animated });
-      else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+      else
+        void listRef.current?.scrollToIndex({ index, viewPosition: isShort ? 0 : 0.5, animated });
     }
     scrollToLine(lines.store.getState().cueIndex, false);
     return lines.store.subscribe(({ cueIndex }, previous) => {
       const distance = Math.abs(cueIndex - previous.cueIndex);
       if (distance > 0) scrollToLine(cueIndex, distance <= MAX_ANIMATED_ROW_COUNT);
     });
-  }, [lines, isLoaded, isFollowing, isMotionReduced, isNativeHidden]);
+  }, [lines, isLoaded, isFollowing, isMotionReduced, isNativeHidden, isShort]);
 
   const stopFollowing = () => setIsFollowing(false);
 
@@ -93,6 +98,7 @@ export function Transcript({ lesson, lines, isNativeHidden, header, onLongPress 
         onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={stopFollowing}
       />
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
       {!isFollowing && (
         <View style={styles.returnButton}>
           <HintButton
@@ -109,5 +115,13 @@ export function Transcript({ lesson, lines, isNativeHidden, header, onLongPress 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingVertical: spacing.xs },
+  fade: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    height: spacing.margin,
+    pointerEvents: 'none',
+  },
   returnButton: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState, showToast } from '@/src/components/ui';
 import { hasErrorCode } from '@/src/data/apiError';
@@ -52,9 +52,9 @@ export function VideoLesson({ videoId, startMs, initialOffsetMs, tracksQuery }: 
   const targetLang = useSettings((settings) => settings.targetLang);
   const playbackRate = useSettings((settings) => settings.playbackRate);
   const isAutoPauseEnabled = useSettings((settings) => settings.isAutoPauseEnabled);
-  const fontSize =
-    useSettings((settings) => settings.subtitleFontSize) * useWindowDimensions().fontScale;
-  const layout = computePlayerLayout(useSafeAreaFrame(), useSafeAreaInsets(), fontSize);
+  const { fontScale, ...windowSize } = useWindowDimensions();
+  const fontSize = useSettings((settings) => settings.subtitleFontSize) * fontScale;
+  const layout = computePlayerLayout(windowSize, useSafeAreaInsets(), fontSize);
   const [offsetMs, setOffsetMs] = useState(initialOffsetMs);
   const { mutate: saveOffset } = useSaveTimingOffset();
 
@@ -128,7 +128,7 @@ export function VideoLesson({ videoId, startMs, initialOffsetMs, tracksQuery }: 
         failure === null ? (
           <EmbeddedPlayer player={player} title={t('player.video')} />
         ) : (
-          <PlaybackFailure failure={failure} onRetry={player.retry} />
+          <PlaybackFailure onRetry={player.retry} />
         )
       }
       controls={

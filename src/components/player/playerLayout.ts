@@ -17,13 +17,13 @@ export type PlayerLayout = ReturnType<typeof computePlayerLayout>;
 
 /** The panel holds the lines, the transcript and the sheets: below the video, or to its right. */
 export function computePlayerLayout(
-  frame: { width: number; height: number },
+  windowSize: { width: number; height: number },
   insets: EdgeInsets,
   fontSize: number,
 ) {
-  const width = frame.width - insets.left - insets.right;
-  const height = frame.height - insets.top;
-  const isSideBySide = frame.width > frame.height;
+  const width = windowSize.width - insets.left - insets.right;
+  const height = windowSize.height - insets.top;
+  const isSideBySide = windowSize.width > windowSize.height;
 
   const videoWidth = isSideBySide ? Math.round(width * VIDEO_COLUMN_RATIO) : width;
   const maxVideoHeight = isSideBySide
@@ -37,7 +37,7 @@ export function computePlayerLayout(
   return {
     isSideBySide,
     /** A sheet then also takes the space of the header and of the native line. */
-    isCompact: frame.height < COMPACT_HEIGHT,
+    isCompact: windowSize.height < COMPACT_HEIGHT,
     videoWidth,
     videoHeight,
     panelWidth: isSideBySide ? width - videoWidth : width,

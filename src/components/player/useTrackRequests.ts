@@ -51,6 +51,7 @@ export function useTrackRequests(videoId: string) {
     isPremium,
     canTranscribe: canUsePremium && (features?.speechRecognition ?? false),
     canTranslate: canUsePremium && (features?.languageModel ?? false),
+    lastRequest: variables,
     pendingRequest: isPending ? variables : null,
     send,
   };

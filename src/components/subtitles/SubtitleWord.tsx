@@ -24,6 +24,10 @@ export function SubtitleWord({ segments, lang, metrics, highlightStyle, pressabl
   const { fontSize, lineHeight, rubyHeight } = metrics;
   const { backgroundColor, ...textStyle } = highlightStyle ?? {};
   const rubyStyle = { fontSize: Math.round(fontSize * RUBY_SIZE_RATIO), lineHeight: rubyHeight };
+  // A long reading may extend over the kana that follow it, instead of spreading the word.
+  const overhangStyle = { marginHorizontal: -rubyStyle.fontSize / 2 };
+  const isFollowedByKana = (index: number) =>
+    index < segments.length - 1 && !segments[index + 1]?.reading;
   const verticalSlop = Math.max(0, (sizes.touchTarget - lineHeight - rubyHeight) / 2);
 
   const content = (
@@ -34,7 +38,11 @@ export function SubtitleWord({ segments, lang, metrics, highlightStyle, pressabl
       {segments.map(({ text, reading }, index) => (
         <View key={index} style={styles.segment}>
           {!!reading && (
-            <AppText lang={lang} allowFontScaling={false} style={[styles.ruby, rubyStyle]}>
+            <AppText
+              lang={lang}
+              allowFontScaling={false}
+              style={[styles.ruby, rubyStyle, isFollowedByKana(index) && overhangStyle]}
+            >
               {reading}
             </AppText>
           )}

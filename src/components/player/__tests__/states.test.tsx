@@ -185,6 +185,21 @@ describe('AI subtitles', () => {
   });
 });
 
+test('a failure to replace automatic captions is shown to the learner who asked for it', async () => {
+  const target = buildTrack(['hola'], { isAutomatic: true });
+  const { api } = await startLesson({ tracks: { target }, isPremium: true });
+  await pressButton('Player options');
+  await pressButton(/Generate AI subtitles/);
+  await screen.findByText('Generating subtitles');
+
+  api.videos.setTracks({
+    target,
+    transcription: buildJob({ id: 'transcription', status: 'failed' }),
+  });
+
+  expect(await screen.findByText("We couldn't generate subtitles")).toBeVisible();
+});
+
 describe('without a native track', () => {
   test('the hint leads a free learner to the paywall', async () => {
     const { navigation } = await startLesson({ tracks: WITHOUT_NATIVE_TRACK });
