@@ -71,6 +71,18 @@ def test_the_response_matches_its_schema(session, video, get_tracks):
     assert VideoTracks.model_validate(body).model_dump(mode="json", by_alias=True, exclude_unset=True) == body
 
 
+@pytest.mark.parametrize(("accepted", "expected_encoding"), [("gzip, deflate, br", "br"), ("gzip", "gzip")])
+def test_the_response_has_the_best_compression_that_the_client_accepts(
+    session, video, get_tracks, accepted, expected_encoding
+):
+    create_track(session, video, ["El gato come."] * 50)
+    response = get_tracks(**{"Accept-Encoding": accepted})
+    assert (response.headers["Content-Encoding"], len(response.json()["target"]["cues"])) == (
+        expected_encoding,
+        50,
+    )
+
+
 def test_a_repeated_request_is_not_modified(session, video, get_tracks):
     create_track(session, video, ["Hola."])
     response = get_tracks(**{"If-None-Match": get_tracks().headers["ETag"]})

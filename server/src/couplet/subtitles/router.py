@@ -1,7 +1,8 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Query, Response
+import brotli
+from fastapi import APIRouter, Header, Query, Request, Response
 from limits import RateLimitItemPerDay
 from sqlalchemy.orm import Session
 
@@ -16,6 +17,8 @@ from couplet.subtitles.tasks import fetch_captions
 from couplet.users.models import User
 from couplet.videos.schemas import VideoId
 
+BROTLI_QUALITY = 5
+
 router = APIRouter(prefix="/videos/{video_id}/tracks", tags=["subtitles"])
 
 
@@ -26,6 +29,7 @@ def get_tracks(
     user: CurrentUser,
     session: DatabaseSession,
     runtime: CurrentRuntime,
+    request: Request,
     if_none_match: Annotated[str | None, Header()] = None,
 ) -> Response:
     """Return a video's best tracks, and start fetching those that the source has and the server lacks."""
@@ -35,10 +39,15 @@ def get_tracks(
             count_source_request(runtime, user)
         start_fetches(runtime, session, video_id, langs)
     outline = build_outline(state)
-    headers = {"ETag": compute_etag(outline), "Cache-Control": "private, no-cache"}
+    headers = {"ETag": compute_etag(outline), "Cache-Control": "private, no-cache", "Vary": "Accept-Encoding"}
     if if_none_match and headers["ETag"].removeprefix("W/") in if_none_match:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    return Response(serialize_tracks(session, outline), media_type="application/json", headers=headers)
+    body = serialize_tracks(session, outline)
+    # Brotli's window spans the whole track, where that of the gzip middleware spans a few minutes of it.
+    if "br" in request.headers.get("Accept-Encoding", "").replace(",", " ").split():
+        body = brotli.compress(body, quality=BROTLI_QUALITY)
+        headers["Content-Encoding"] = "br"
+    return Response(body, media_type="application/json", headers=headers)
 
 
 @router.post("/retry", status_code=HTTPStatus.NO_CONTENT)
