@@ -45,7 +45,7 @@ test('the chosen languages and level create the account', async () => {
   await submitEmail();
   await typeCode(SIGN_IN_CODE);
 
-  await screen.findByRole('heading', { name: 'Discover' });
+  await screen.findByRole('button', { name: 'Discover' });
   expect(api.getRequests('POST /auth/code/verify')[0]?.body).toMatchObject({
     profile: { targetLang: 'ja', nativeLang: 'de', levelFramework: 'JLPT', levelThreshold: 'N4' },
   });
@@ -66,7 +66,7 @@ test("a returning learner gets the account's languages", async () => {
   await submitEmail();
   await typeCode(SIGN_IN_CODE);
 
-  await screen.findByRole('heading', { name: 'Discover' });
+  await screen.findByRole('button', { name: 'Discover' });
   expect(useSettings.getState().targetLang).toBe('ko');
 });
 
@@ -75,7 +75,7 @@ test.each(['123 456', '١٢٣٤٥٦', '１２３４５６'])('the code %s signs 
   await submitEmail(' ana@example.com ');
   await typeCode(code);
 
-  await screen.findByRole('heading', { name: 'Discover' });
+  await screen.findByRole('button', { name: 'Discover' });
   expect(await services.tokenStorage.readToken()).toBe(SESSION_TOKEN);
 });
 

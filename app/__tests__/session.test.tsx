@@ -55,7 +55,7 @@ test('a stored session opens Discover without waiting for the network', async ()
 
   await renderApp(services);
 
-  expect(screen.getByRole('heading', { name: 'Discover' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Discover' })).toBeVisible();
 });
 
 test('a token that survived a reinstall is discarded', async () => {
@@ -183,5 +183,5 @@ test('a failure at start shows the error screen, whose retry starts the app', as
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('heading', { name: 'Discover' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Discover' })).toBeVisible();
 });

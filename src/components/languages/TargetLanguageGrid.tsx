@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/src/components/ui';
 import { useFormatters } from '@/src/i18n/useFormatters';
 import { createColors, radii, spacing, useTheme } from '@/src/theme';
 import { GREETINGS, type TargetLanguage } from '@/src/utils/languages';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 type TileProps = { lang: TargetLanguage; isSelected: boolean; onPress: () => void };
 
 function LanguageTile({ lang, isSelected, onPress }: TileProps) {
   const { formatLanguage } = useFormatters();
   const colors = createColors(useTheme().scheme, lang);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <Touchable
@@ -21,7 +24,7 @@ function LanguageTile({ lang, isSelected, onPress }: TileProps) {
       style={[styles.tile, { backgroundColor: isSelected ? colors.accent : colors.accentSurface }]}
     >
       <AppText
-        variant="targetLine"
+        variant={isNarrow ? 'section' : 'targetLine'}
         weight={700}
         lang={lang}
         numberOfLines={1}

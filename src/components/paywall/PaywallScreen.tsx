@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/src/components/about/LegalLinks';
@@ -19,15 +19,20 @@ import { takeInterruptedAction } from '@/src/hooks/usePaywall';
 import { radii, sizes, spacing, useTheme } from '@/src/theme';
 import type { RootScreenProps } from '@/src/utils/routes';
 
+import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
 import { PaywallHero } from './PaywallHero';
 import { PlanOptions } from './PlanOptions';
 import { useCheckout } from './useCheckout';
 
+/** In a shorter window the plans come before the benefits, so that the prices are in view. */
+const SHORT_WINDOW_HEIGHT = 760;
+
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const account = useAccount();
   const plans = usePlans();
   const checkout = useCheckout();
@@ -103,8 +108,14 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       }
       footer={renderFooter()}
     >
-      <PaywallHero reason={route.params.reason} account={account.data} />
-      {renderOffer()}
+      <PaywallHero
+        reason={route.params.reason}
+        translationLimit={account.data?.quotas.translations.limit}
+        hasBrandMark={!isWindowShort}
+      />
+      {isWindowShort && renderOffer()}
+      <BenefitList features={account.data?.features} />
+      {!isWindowShort && renderOffer()}
       <LegalLinks />
     </Screen>
   );

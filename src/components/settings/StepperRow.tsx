@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, ListRow } from '@/src/components/ui';
 import { useFormatters } from '@/src/i18n/useFormatters';
-import { radii, useTheme } from '@/src/theme';
+import { radii, spacing, useTheme } from '@/src/theme';
 
 type Props = {
   label: string;
@@ -43,10 +43,18 @@ export function StepperRow({ label, description, steps, value, onChange }: Props
     </View>
   );
 
-  return <ListRow label={label} description={description} trailing={stepper} />;
+  return (
+    <View style={styles.row}>
+      <ListRow label={label} trailing={stepper} />
+      <AppText variant="detail" color="textSecondary">
+        {description}
+      </AppText>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
   value: { minWidth: 36 },
 });

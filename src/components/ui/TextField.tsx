@@ -18,7 +18,7 @@ type Props = TextInputProps & {
 export function TextField({ label, error, lang, style, onFocus, onBlur, ...inputProps }: Props) {
   const { colors, getFont, interfaceLang } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.accentGraphic : colors.divider;
+  const validBorderColor = isFocused ? colors.text : colors.divider;
 
   return (
     <View style={styles.field}>
