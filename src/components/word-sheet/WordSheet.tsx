@@ -1,7 +1,16 @@
+import { useState } from 'react';
+
 import { PlayerSheet, type SheetProps } from '@/src/components/player/PlayerSheet';
 import type { WordSelection } from '@/src/components/player/selection';
 import type { TokenRange } from '@/src/components/subtitles/subtitleTypes';
-import { AppText } from '@/src/components/ui';
+
+import { PhraseSelector } from './PhraseSelector';
+import { getSelectedTerm } from './selectedTerm';
+import { WordLookup } from './WordLookup';
+import { WordTools } from './WordTools';
+
+/** A lower sheet, as on a small phone or in landscape, uses smaller controls. */
+const MIN_REGULAR_HEIGHT = 380;
 
 type Props = SheetProps & {
   selection: WordSelection;
@@ -11,11 +20,26 @@ type Props = SheetProps & {
   onExplainGrammar?: () => void;
 };
 
-export function WordSheet({ selection, height, onClose }: Props) {
-  const lemma = selection.cue.tokens[selection.firstTokenIndex]?.lemma ?? '';
+export function WordSheet({ selection, onChangeRange, onExplainGrammar, height, onClose }: Props) {
+  const [isSelectingPhrase, setIsSelectingPhrase] = useState(false);
+  const sharedProps = { selection, onChangeRange, isCompact: height < MIN_REGULAR_HEIGHT };
+
   return (
-    <PlayerSheet label={lemma} height={height} onClose={onClose}>
-      <AppText lang={selection.lang}>{lemma}</AppText>
+    <PlayerSheet label={getSelectedTerm(selection).lemma} height={height} onClose={onClose}>
+      {isSelectingPhrase ? (
+        <PhraseSelector {...sharedProps} onFinish={() => setIsSelectingPhrase(false)} />
+      ) : (
+        <WordLookup
+          key={`${selection.firstTokenIndex}:${selection.lastTokenIndex}`}
+          {...sharedProps}
+          tools={
+            <WordTools
+              onSelectPhrase={() => setIsSelectingPhrase(true)}
+              onExplainGrammar={onExplainGrammar}
+            />
+          }
+        />
+      )}
     </PlayerSheet>
   );
 }

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, Icon, Skeleton, SkeletonGroup, Touchable } from '@/src/components/ui';
+import { useSettings } from '@/src/storage/settingsStore';
+import { radii, spacing, useTheme } from '@/src/theme';
+
+const CARD_HEIGHT = 92;
+const MAX_FONT_SCALE = 2;
+const MAX_LARGE_MEANING_LENGTH = 28;
+
+type Props = {
+  label: string;
+  /** Undefined while it loads. */
+  meaning: string | undefined;
+  note?: string;
+  isChosen?: boolean;
+  onChoose?: () => void;
+};
+
+/** Its height is the same before and after the meaning arrives. A press reveals truncated text. */
+export function MeaningCard({ label, meaning, note, isChosen = false, onChoose }: Props) {
+  const { colors } = useTheme();
+  const nativeLang = useSettings((settings) => settings.nativeLang);
+  const height = CARD_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const cardStyle = [
+    styles.card,
+    { backgroundColor: colors.accentSurface },
+    isExpanded ? { minHeight: height } : { height },
+  ];
+  const heading = (
+    <AppText variant="caption" weight={600} color="accentText">
+      {label}
+    </AppText>
+  );
+
+  if (meaning === undefined) {
+    const skeletonStyle = [styles.skeleton, { backgroundColor: colors.card }];
+    return (
+      <View style={cardStyle}>
+        <SkeletonGroup style={styles.texts}>
+          {heading}
+          <Skeleton width="45%" height={20} style={skeletonStyle} />
+          <Skeleton width="75%" height={12} style={skeletonStyle} />
+        </SkeletonGroup>
+      </View>
+    );
+  }
+
+  const isLarge = meaning.length <= MAX_LARGE_MEANING_LENGTH;
+  return (
+    <Touchable
+      testID="meaning-card"
+      role={onChoose ? 'radio' : 'button'}
+      aria-checked={onChoose && isChosen}
+      aria-live="polite"
+      onPress={() => {
+        setIsExpanded(true);
+        onChoose?.();
+      }}
+      style={cardStyle}
+    >
+      <View style={styles.texts}>
+        {heading}
+        <AppText
+          variant={isLarge ? 'section' : 'label'}
+          lang={nativeLang}
+          numberOfLines={isExpanded ? undefined : note ? 1 : 2}
+          style={styles.text}
+        >
+          {meaning}
+        </AppText>
+        {note ? (
+          <AppText
+            variant="detail"
+            lang={nativeLang}
+            numberOfLines={isExpanded ? undefined : 2}
+            style={styles.text}
+          >
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+      {isChosen && <Icon name="checkmark-circle" size={20} color="accentText" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radii.card,
+  },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  text: { maxWidth: '100%' },
+  skeleton: { marginTop: 6 },
+});
