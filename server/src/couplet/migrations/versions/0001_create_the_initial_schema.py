@@ -67,6 +67,7 @@ def upgrade() -> None:
         sa.Column("source_id", sa.Integer(), nullable=False),
         sa.Column("synset_index", sa.Integer(), nullable=False),
         sa.Column("member_index", sa.Integer(), nullable=False),
+        sa.Column("member_count", sa.Integer(), nullable=False),
         sa.Column("lang", sa.Text(), nullable=False),
         sa.Column("key", sa.Text(collation="C"), nullable=False),
         sa.Column("word", sa.Text(), nullable=False),
