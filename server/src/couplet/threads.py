@@ -1,4 +1,4 @@
-"""Runs the blocking steps of an async route that waits for a provider."""
+"""Runs the blocking steps of an async route."""
 
 from collections.abc import Callable
 from typing import TypeVar

@@ -49,6 +49,20 @@ def test_chinese_glosses_are_written_in_the_script_of_the_learner(client, sessio
     assert describe_senses(result) == [(expected, native_lang, True), ("book", "en", False)]
 
 
+def test_the_most_widely_translated_sense_gives_the_first_approximate_gloss(client, session):
+    rare_sense = build_translations("cart", ("de", "Hund"), ("es", "vagoneta"))
+    common_sense = build_translations("animal", ("de", "Hund"), ("es", "perro"), ("fr", "chien"))
+    import_entries(
+        session,
+        build_entry("en", "minecart", "noun", "A cart.", translations=rare_sense),
+        build_entry("en", "dog", "noun", "An animal.", translations=common_sense),
+    )
+    assert get_glosses(look_up(client, session, "de", "Der Hund bellt.", "Hund", native_lang="es")) == [
+        "perro",
+        "vagoneta",
+    ]
+
+
 def test_a_dictionary_of_the_pair_replaces_approximate_glosses(client, session):
     import_entries(session, build_entry("de", "Buch", "noun", "libro impreso"), gloss_lang="es")
     result = look_up(client, session, "de", "Das Buch ist gut.", "Buch", native_lang="es")

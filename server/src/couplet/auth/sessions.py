@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from couplet.auth.models import UserSession
@@ -16,6 +16,12 @@ from couplet.users.models import User
 
 SESSION_LIFETIME = timedelta(days=90)
 JWT_ALGORITHM = "HS256"
+
+SESSION_USER_QUERY = (
+    select(User, UserSession.id)
+    .outerjoin(UserSession, UserSession.id == bindparam("session_id"))
+    .where(User.id == bindparam("user_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -55,11 +61,8 @@ def decode_token(runtime: Runtime, token: str) -> TokenClaims:
 
 
 def load_session_user(session: Session, claims: TokenClaims) -> User:
-    row = session.execute(
-        select(User, UserSession.id)
-        .outerjoin(UserSession, UserSession.id == claims.session_id)
-        .where(User.id == claims.user_id)
-    ).first()
+    parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
+    row = session.execute(SESSION_USER_QUERY, parameters).first()
     if row is None:
         raise AccountDeletedError
     user, session_id = row

@@ -27,7 +27,7 @@ ENTRY_COLUMNS = (
     "source_id, lang, gloss_lang, key, headword, pos, readings, ipa, recording_id, recording_url, "
     "senses, linked_keys"
 )
-TRANSLATION_COLUMNS = "source_id, synset_index, member_index, lang, key, word, pos"
+TRANSLATION_COLUMNS = "source_id, synset_index, member_index, member_count, lang, key, word, pos"
 
 
 @dataclass(frozen=True)
@@ -162,7 +162,16 @@ class EntryWriter:
         for members in synsets:
             self.synset_count += 1
             self.translation_rows.extend(
-                (source_id, self.synset_count, index, word_lang, build_key(word, word_lang), word, pos)
+                (
+                    source_id,
+                    self.synset_count,
+                    index,
+                    len(members),
+                    word_lang,
+                    build_key(word, word_lang),
+                    word,
+                    pos,
+                )
                 for index, (word_lang, word) in enumerate(members)
             )
         if len(self.entry_rows) + len(self.translation_rows) >= BATCH_ROW_COUNT:

@@ -66,6 +66,7 @@ class DictionaryTranslation(Base):
     synset_index: Mapped[int] = mapped_column(primary_key=True)
     member_index: Mapped[int] = mapped_column(primary_key=True)
     """0 is the headword."""
+    member_count: Mapped[int]
     lang: Mapped[str]
     key: Mapped[str] = mapped_column(Text(collation="C"))
     word: Mapped[str]

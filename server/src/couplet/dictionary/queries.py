@@ -6,7 +6,7 @@ from itertools import groupby
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import any_, bindparam, case, select
 from sqlalchemy.orm import Session, aliased
 
 from couplet.dictionary.models import CachedRecording, DictionaryEntry, DictionaryTranslation, StoredSense
@@ -69,6 +69,8 @@ TRANSLATION_QUERY = (
         Word.key == any_(bindparam("keys")),
         Gloss.lang == bindparam("gloss_lang"),
     )
+    # A headword keeps its order of senses. For a translation, the most widely translated sense is first.
+    .order_by(case((Word.member_index == 0, 0), else_=Word.member_count).desc())
     .order_by(Word.source_id, Word.synset_index, Word.member_index, Gloss.member_index)
 )
 

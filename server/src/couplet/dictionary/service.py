@@ -85,8 +85,8 @@ def build_senses(term: Term, entries: Sequence[Entry], gloss_lang: str) -> list[
     senses: dict[str, Sense] = {}
     for entry, sense in rank_senses(term, [entry for entry in entries if entry.gloss_lang == stored_lang]):
         gloss = sense["gloss"]
-        if gloss_lang in ("zh-Hans", "zh-Hant"):
-            gloss = convert_chinese_script(gloss, gloss_lang)
+        if stored_lang == "zh":
+            gloss = convert_chinese_script(gloss, "zh-Hant" if gloss_lang == "zh-Hant" else "zh-Hans")
         if gloss not in senses:
             senses[gloss] = Sense(
                 gloss=gloss,

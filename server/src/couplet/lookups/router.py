@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
-from couplet.auth.dependencies import CurrentUser, DetachedUser
-from couplet.dependencies import CurrentRuntime, DatabaseSession
+from couplet.auth.dependencies import CurrentClaims, DetachedUser
+from couplet.auth.sessions import load_session_user
+from couplet.dependencies import CurrentRuntime
 from couplet.explanations.service import ChargeableRequest, answer_request
 from couplet.lookups import service
 from couplet.lookups.prompts import build_meaning_request
@@ -14,13 +15,15 @@ router = APIRouter(prefix="/lookup", tags=["lookups"])
 
 
 @router.post("")
-def look_up_selection(
-    request: LookupRequest, user: CurrentUser, session: DatabaseSession, runtime: CurrentRuntime
+async def look_up_selection(
+    request: LookupRequest, claims: CurrentClaims, runtime: CurrentRuntime
 ) -> LookupResult:
     """Return the dictionary's senses and a cached meaning. This route never waits for the model."""
-    result = service.look_up(runtime, session, user, request)
-    session.commit()
-    return result
+    # One thread switch for the whole request; a synchronous route with CurrentUser makes five.
+    return await run_transaction(
+        runtime,
+        lambda session: service.look_up(runtime, session, load_session_user(session, claims), request),
+    )
 
 
 @router.post("/meaning")
