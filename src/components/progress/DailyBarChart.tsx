@@ -73,7 +73,7 @@ export function DailyBarChart({ days, today, emptyMessage }: Props) {
       direction="ltr"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View aria-hidden style={styles.bars}>
+      <View aria-hidden style={[styles.bars, { paddingLeft: gap / 2 }]}>
         {width > 0 && (
           <BarChart
             data={bars}
@@ -83,7 +83,7 @@ export function DailyBarChart({ days, today, emptyMessage }: Props) {
             barWidth={columnWidth - gap}
             barBorderRadius={4}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}

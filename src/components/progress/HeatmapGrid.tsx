@@ -106,7 +106,7 @@ export function HeatmapGrid({ days, selectedDate, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', overflow: 'hidden' },
   week: { height: MONTH_LABEL_HEIGHT + WEEK_DAY_COUNT * CELL_SIZE, paddingTop: MONTH_LABEL_HEIGHT },
   firstWeek: { justifyContent: 'flex-end' },
   month: { position: 'absolute', top: 0, width: 4 * CELL_SIZE },

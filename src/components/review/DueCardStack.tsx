@@ -52,7 +52,7 @@ export function DueCardStack({ dueCount }: { dueCount: number }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { flexGrow: 1, maxHeight: 340, paddingTop: REAR_CARDS.length * REAR_CARD_OFFSET },
+  stack: { flexGrow: 1, maxHeight: 300, paddingTop: REAR_CARDS.length * REAR_CARD_OFFSET },
   rearCard: { position: 'absolute', height: 60, borderRadius: radii.sheet },
   card: {
     flexGrow: 1,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { StatTiles } from '@/src/components/progress/StatTiles';
 import { StateView } from '@/src/components/ui';
@@ -6,6 +7,7 @@ import { useProgress, type ReviewLog, type ReviewQueue } from '@/src/data/learne
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useFormatters } from '@/src/i18n/useFormatters';
 import { useSettings } from '@/src/storage/settingsStore';
+import { spacing } from '@/src/theme';
 
 const AGAIN_RATING = 1;
 
@@ -26,21 +28,26 @@ export function SessionSummary({ logs, queue: { isLimitReached, nextDueAt } }: P
   }
 
   return (
-    <>
-      <StateView icon="trophy-outline" title={t('review.summary.title')} message={getMessage()} />
-      <StatTiles
-        stats={[
-          { label: t('review.summary.answers'), value: formatNumber(logs.length) },
-          {
-            label: t('review.summary.remembered'),
-            value: formatPercent(recalledCount / logs.length),
-          },
-          {
-            label: t('review.summary.streak'),
-            value: streak === undefined ? ' ' : formatNumber(streak),
-          },
-        ]}
-      />
-    </>
+    <StateView icon="trophy-outline" title={t('review.summary.title')} message={getMessage()}>
+      <View style={styles.stats}>
+        <StatTiles
+          stats={[
+            { label: t('review.summary.answers'), value: formatNumber(logs.length) },
+            {
+              label: t('review.summary.remembered'),
+              value: formatPercent(recalledCount / logs.length),
+            },
+            {
+              label: t('review.summary.streak'),
+              value: streak === undefined ? ' ' : formatNumber(streak),
+            },
+          ]}
+        />
+      </View>
+    </StateView>
   );
 }
+
+const styles = StyleSheet.create({
+  stats: { alignSelf: 'stretch', marginTop: spacing.xl, marginHorizontal: -spacing.lg },
+});

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useLearnerStore, useSyncStatus } from '@/src/data/learner';
+import { useLearner } from '@/src/data/learner/learnerContext';
 import { createAuthorizationHeaders } from '@/src/services/files/authorizationHeaders';
 import { useServices } from '@/src/services/services';
 import { useSession } from '@/src/services/session/sessionStore';
-import { getOutboxStatus } from '@/src/storage/outbox';
 
 const EXPORT_FILES = {
   anki: { fileName: 'couplet-words.apkg', mimeType: 'application/apkg' },
@@ -20,15 +19,13 @@ export class UnsyncedChangesError extends Error {
 /** The server builds the file, so it must first have every local change. */
 export function useExportWords() {
   const { apiBaseUrl, files } = useServices();
-  const store = useLearnerStore();
-  const { syncNow } = useSyncStatus();
+  const { syncEngine } = useLearner();
 
   return useMutation({
     async mutationFn(format: ExportFormat) {
-      await syncNow();
-      const { pendingCount } = await getOutboxStatus(store);
-      if (pendingCount > 0)
-        throw new UnsyncedChangesError(`pendingCount=${pendingCount} after a sync`);
+      await syncEngine.syncNow();
+      const state = syncEngine.getState();
+      if (state !== 'idle') throw new UnsyncedChangesError(`The sync ended with state=${state}`);
       await files.shareDownload({
         url: `${apiBaseUrl}/exports/${format}`,
         headers: createAuthorizationHeaders(useSession.getState().token),

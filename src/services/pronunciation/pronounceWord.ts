@@ -1,5 +1,5 @@
-import { resolveApiUrl } from '@/src/utils/resolveApiUrl';
 import type { TargetLanguage } from '@/src/utils/languages';
+import { resolveApiUrl } from '@/src/utils/resolveApiUrl';
 
 import type { Services } from '../services';
 import { selectVoice } from './voices';
