@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { LearnerStore, Topic } from '@/src/storage/learnerStore';
@@ -19,6 +20,15 @@ export function getLocalQueryOptions(userId: string, key: unknown[], topics: Top
     staleTime: 0,
     refetchOnWindowFocus: true,
   } as const;
+}
+
+/**
+ * Options of a query that only its own screen shows. Hidden tabs stay mounted, and their reads would
+ * delay each rating on the single connection, so the query is refreshed only while it has focus.
+ */
+export function useScreenQueryOptions(key: unknown[], topics: Topic[]) {
+  const { userId } = useLearner();
+  return { ...getLocalQueryOptions(userId, key, topics), subscribed: useIsFocused() };
 }
 
 export function invalidateTopics(

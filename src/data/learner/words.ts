@@ -20,14 +20,14 @@ import {
   saveContext,
 } from '@/src/storage/words';
 
-import { useLearner } from './learnerContext';
-import { getLocalQueryOptions, useLearnerMutation, useLearnerQuery } from './queries';
+import { useLearnerStore } from './learnerContext';
+import { useLearnerMutation, useLearnerQuery, useScreenQueryOptions } from './queries';
 
 /** `data` is the flat list of the pages loaded so far, newest word first. */
 export function useWordList(query: WordSearch & { state?: StateFilter }) {
-  const { userId, store } = useLearner();
+  const store = useLearnerStore();
   return useInfiniteQuery({
-    ...getLocalQueryOptions(userId, ['wordList', query], ['words']),
+    ...useScreenQueryOptions(['wordList', query], ['words']),
     queryFn: ({ pageParam }) => getWordPage(store, query, pageParam),
     initialPageParam: null as WordPageCursor | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
@@ -37,9 +37,9 @@ export function useWordList(query: WordSearch & { state?: StateFilter }) {
 }
 
 export function useWordCounts(query: WordSearch) {
-  const { userId, store } = useLearner();
+  const store = useLearnerStore();
   return useQuery({
-    ...getLocalQueryOptions(userId, ['wordCounts', query], ['words']),
+    ...useScreenQueryOptions(['wordCounts', query], ['words']),
     queryFn: () => getWordCounts(store, query),
     placeholderData: keepPreviousData,
   });

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
@@ -12,6 +13,9 @@ import { deleteWord } from '@/src/storage/words';
 import { MINUTE_MS } from '@/src/utils/clock';
 
 import { useLearnerStore, useLemmaSets, useReviewSession, useSyncStatus, useWordList } from '..';
+
+// By default react-query notifies from a timer, which can fire after act has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Renders `useValue` for a signed-in user, and waits for the first sync attempt to end. */
 async function renderLearnerHook<Value>(
@@ -34,12 +38,13 @@ async function renderLearnerHook<Value>(
     return rendered;
   }
 
-  const { api, clock, services } = await renderScreen(Probe, options);
+  const { api, clock, services, navigation } = await renderScreen(Probe, options);
   await act(() => getLatest().sync.syncNow());
   return {
     api,
     clock,
     services,
+    navigation,
     getLatest,
     store: getLatest().store,
     getValue: () => getLatest().value,
@@ -54,6 +59,19 @@ describe('queries', () => {
     act(() => api.setOnline(false));
 
     await act(() => saveWord(store));
+
+    await waitFor(() => expect(getValue()).toMatchObject([{ lemma: 'mercado' }]));
+  });
+
+  test('of a hidden screen are read again only when it regains focus', async () => {
+    const { navigation, store, getValue } = await renderLearnerHook(
+      () => useWordList({ language: 'es' }).data,
+    );
+    act(() => navigation.navigate('Player', { videoId: 'demo-es-001' }));
+    await act(() => saveWord(store));
+    expect(getValue()).toEqual([]);
+
+    act(() => navigation.goBack());
 
     await waitFor(() => expect(getValue()).toMatchObject([{ lemma: 'mercado' }]));
   });
