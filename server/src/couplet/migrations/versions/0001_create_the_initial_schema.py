@@ -26,6 +26,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("video_id", "lang", name=op.f("pk_caption_fetches")),
     )
     op.create_table(
+        "catalog_backoffs",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("refusal_count", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("resumes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_backoffs")),
+    )
+    op.create_table(
+        "catalog_jobs",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Text(), nullable=False),
+        sa.Column("collection_id", sa.Text(), nullable=True),
+        sa.Column("max_video_count", sa.Integer(), nullable=False),
+        sa.Column("lang", sa.Text(), nullable=True),
+        sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("shelf", sa.Text(), nullable=True),
+        sa.Column("difficulty", sa.Double(), nullable=True),
+        sa.Column("requires_captions", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_jobs")),
+        sa.UniqueConstraint("kind", "target_id", name=op.f("uq_catalog_jobs_kind_target_id")),
+    )
+    op.create_index(op.f("ix_catalog_jobs_collection_id"), "catalog_jobs", ["collection_id"], unique=False)
+    op.create_index(
+        op.f("ix_catalog_jobs_priority_id"),
+        "catalog_jobs",
+        ["priority", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "dictionary_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("source_id", sa.Integer(), nullable=False),
