@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from couplet.frames.tasks import capture_frames
 from couplet.vocabulary.service import find_contexts_without_frame, get_known_lemmas, set_context_frame
 from tests.sync_support import (
     CONTEXT_ID,
@@ -55,6 +56,14 @@ def test_known_lemmas_are_the_marked_and_the_mature_ones_of_the_language(client,
     )
 
     assert get_known_lemmas(session, learner.user.id, "es") == {"sol", "mercado"}
+
+
+def test_only_saves_request_a_frame_capture(client, runtime, learner):
+    client.post("/words", json=build_new_context())
+    sync_changes(client, build_save(1, OTHER_CONTEXT_ID))
+    sync_changes(client, build_review(2))
+
+    assert runtime.task_queue.pending == [(capture_frames, (str(learner.user.id),))] * 2
 
 
 def test_captured_frame_reaches_the_device_through_sync(client, session, learner):
