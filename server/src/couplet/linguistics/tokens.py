@@ -71,6 +71,22 @@ def serialize_token(token: Token) -> dict[str, Any]:
     }
 
 
+def deserialize_token(fields: dict[str, Any]) -> Token:
+    """Return the token that `serialize_token` converted to `fields`."""
+    return Token(
+        text=fields["text"],
+        lemma=fields["lemma"],
+        start=fields["start"],
+        end=fields["end"],
+        pos=fields.get("pos"),
+        reading=fields.get("reading"),
+        lemma_reading=fields.get("lemmaReading"),
+        ruby=tuple(RubySegment(**segment) for segment in fields.get("ruby", ())),
+        level=fields.get("level"),
+        is_level_estimated=fields.get("isLevelEstimated", False),
+    )
+
+
 def _serialize_ruby_segment(segment: RubySegment) -> dict[str, str]:
     if segment.reading:
         return {"text": segment.text, "reading": segment.reading}

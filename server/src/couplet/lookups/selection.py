@@ -6,8 +6,8 @@ from sqlalchemy.orm import Session
 
 from couplet.dictionary.terms import Term, TokenizedText, build_term, slice_utf16
 from couplet.errors import InvalidInputError
-from couplet.explanations.sentences import CueSentence, load_cue_sentence
-from couplet.linguistics.tokens import Token
+from couplet.explanations.sentences import load_cue_sentence
+from couplet.linguistics.tokens import deserialize_token
 from couplet.lookups.schemas import LookupRequest
 from couplet.subtitles.text import join_texts
 
@@ -24,7 +24,7 @@ class Selection:
 
 def load_selection(session: Session, request: LookupRequest) -> Selection:
     sentence = load_cue_sentence(session, request.track_id, request.cue_index)
-    cue = get_tokenized_cue(sentence)
+    cue = TokenizedText(sentence.lang, sentence.cue_text, list(map(deserialize_token, sentence.cue_tokens)))
     if request.token_end > len(cue.tokens):
         raise InvalidInputError(
             "invalid_request", f"tokenEnd {request.token_end} exceeds the cue's {len(cue.tokens)} tokens"
@@ -37,19 +37,3 @@ def load_selection(session: Session, request: LookupRequest) -> Selection:
         preceding_text=join_texts([sentence.text_before_cue, text_before_term], cue.lang).strip(),
         charge_subject=f"{request.track_id}:{request.cue_index}:{request.token_start}-{request.token_end}",
     )
-
-
-def get_tokenized_cue(sentence: CueSentence) -> TokenizedText:
-    tokens = [
-        Token(
-            text=token["text"],
-            lemma=token["lemma"],
-            start=token["start"],
-            end=token["end"],
-            pos=token.get("pos"),
-            reading=token.get("reading"),
-            lemma_reading=token.get("lemmaReading"),
-        )
-        for token in sentence.cue_tokens
-    ]
-    return TokenizedText(sentence.lang, sentence.cue_text, tokens)

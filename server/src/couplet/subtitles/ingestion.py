@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from typing import Any, TypeGuard
+from typing import TypeGuard
 
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
@@ -12,7 +12,7 @@ from couplet.linguistics.analysis import analyze_text
 from couplet.linguistics.chinese_script import ChineseScript, convert_chinese_script
 from couplet.linguistics.difficulty import TokenizedCue, compute_difficulty
 from couplet.linguistics.languages import TARGET_LANGUAGES, TargetLanguage
-from couplet.linguistics.tokens import Token, serialize_token
+from couplet.linguistics.tokens import Token, deserialize_token, serialize_token
 from couplet.subtitles.captions import CaptionSet, PreparedCue
 from couplet.subtitles.cleaning import SOUND_LABEL, clean_captions
 from couplet.subtitles.lemma_counts import pack_lemma_counts
@@ -136,15 +136,3 @@ def load_tokenized_cues(session: Session, track: SubtitleTrack) -> list[Tokenize
         TokenizedCue(text, [deserialize_token(token) for token in tokens], start_ms, end_ms)
         for text, tokens, start_ms, end_ms in rows
     ]
-
-
-def deserialize_token(fields: dict[str, Any]) -> Token:
-    """Return a stored token without its readings, which scoring does not use."""
-    return Token(
-        fields["text"],
-        fields["lemma"],
-        fields["start"],
-        fields["end"],
-        pos=fields.get("pos"),
-        level=fields.get("level"),
-    )
