@@ -27,6 +27,11 @@ async function typeCode(code: string) {
   await act(async () => fireEvent.changeText(field, code));
 }
 
+async function signInWithCode(code: string) {
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+  await screen.findByRole('button', { name: 'Discover' });
+}
+
 async function openEmailForm(services = createTestServices()) {
   const app = await renderApp(services);
   await pressButton('I already have an account');
@@ -43,9 +48,8 @@ test('the chosen languages and level create the account', async () => {
   await selectOption(/basic words/);
   await pressButton('Continue');
   await submitEmail();
-  await typeCode(SIGN_IN_CODE);
+  await signInWithCode(SIGN_IN_CODE);
 
-  await screen.findByRole('button', { name: 'Discover' });
   expect(api.getRequests('POST /auth/code/verify')[0]?.body).toMatchObject({
     profile: { targetLang: 'ja', nativeLang: 'de', levelFramework: 'JLPT', levelThreshold: 'N4' },
   });
@@ -64,18 +68,16 @@ test("a returning learner gets the account's languages", async () => {
   const { api } = await openEmailForm();
   api.account.user.targetLang = 'ko';
   await submitEmail();
-  await typeCode(SIGN_IN_CODE);
+  await signInWithCode(SIGN_IN_CODE);
 
-  await screen.findByRole('button', { name: 'Discover' });
   expect(useSettings.getState().targetLang).toBe('ko');
 });
 
 test.each(['123 456', '١٢٣٤٥٦', '１２３４５６'])('the code %s signs in', async (code) => {
   const { services } = await openEmailForm();
   await submitEmail(' ana@example.com ');
-  await typeCode(code);
+  await signInWithCode(code);
 
-  await screen.findByRole('button', { name: 'Discover' });
   expect(await services.tokenStorage.readToken()).toBe(SESSION_TOKEN);
 });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HttpError } from '@/dev/inMemoryApi';
 import { SIGN_IN_CODE } from '@/dev/inMemoryApi/account';
@@ -38,8 +38,8 @@ async function waitForSignOut({ tokenStorage }: TestServices) {
 
 async function signInAgain() {
   await pressButton('Send code');
-  const codeField = await screen.findByLabelText('6-digit code');
-  await act(async () => fireEvent.changeText(codeField, SIGN_IN_CODE));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), SIGN_IN_CODE);
+  await screen.findByRole('button', { name: 'Discover' });
 }
 
 async function confirmDeletion(text: string) {

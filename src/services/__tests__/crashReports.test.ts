@@ -13,7 +13,9 @@ const SEARCH_TEXT = 'recetas';
 const EMAIL = 'ana@example.com';
 
 // Without its native module the SDK sends events with fetch.
-const sendToSentry = jest.fn(async (_url: unknown, _init?: RequestInit) => new Response());
+const sendToSentry = jest.fn<Promise<Response>, Parameters<typeof fetch>>(
+  async () => new Response(),
+);
 
 beforeAll(() => {
   globalThis.fetch = sendToSentry;

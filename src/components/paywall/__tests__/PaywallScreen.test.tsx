@@ -26,6 +26,7 @@ async function pressButton(name: string) {
 async function openPaywall(services = createTestServices()) {
   const app = await renderScreen(LimitedScreen, { services, screens: { Paywall: PaywallScreen } });
   await pressButton('Look up');
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
   return app;
 }
 
