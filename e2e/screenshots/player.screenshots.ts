@@ -1,11 +1,15 @@
 import { buildJob, buildVideo, WITHOUT_CAPTIONS } from '@/dev/inMemoryApi/sampleTracks';
+import { saveWord } from '@/dev/testing/learnerData';
+import { recordTranslation } from '@/src/storage/lemmas';
 import type { Settings } from '@/src/storage/settingsSchema';
 
 import { expect, test } from '../support/fixtures';
+import { seedLearnerData } from '../support/learnerData';
 import {
   changeTracks,
   getButton,
   getTargetLine,
+  getWord,
   openLine,
   openVideo,
   TRACKS_URL,
@@ -22,7 +26,6 @@ type Variant = {
 };
 
 const VARIANTS: Record<string, Variant> = {
-  ready: { settings: { levelThresholds: { es: 'A2' } } },
   start: { videoId: 'demo-es-001', cueIndex: 0 },
   small: { size: [320, 568] },
   landscape: { size: [844, 390] },
@@ -47,6 +50,17 @@ for (const [name, { videoId = STORY, cueIndex = 2, settings, size }] of Object.e
     await captureScreen(page, `player-${name}`);
   });
 }
+
+test('player: ready', async ({ page, signIn }) => {
+  const learner = await signIn({ settings: { levelThresholds: { es: 'A2' } } });
+  await seedLearnerData(learner, async (store) => {
+    await saveWord(store, { lemma: 'mar' });
+    await recordTranslation(store, { language: 'es', lemma: 'contar' });
+  });
+  await openLine(page, learner, STORY, 2);
+  await expect(getWord(page, 'mar').getByText('mar')).not.toHaveCSS('color', 'rgb(255, 255, 255)');
+  await captureScreen(page, 'player-ready');
+});
 
 test('player: study tools', async ({ page, signIn }) => {
   await openLine(page, await signIn({ settings: { playbackRate: 0.5 } }), STORY, 2);

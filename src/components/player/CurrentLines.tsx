@@ -19,7 +19,7 @@ import { useListeningMode } from './useListeningMode';
 import { usePressedValue } from './usePressedValue';
 import { useWordMarks } from './useWordMarks';
 
-const MIN_FONT_SIZE = 16;
+const MIN_FONT_SIZE = 14;
 const MAX_FONT_SCALE = 2;
 const VERTICAL_PADDING = spacing.md;
 const LINE_GAP = 2;

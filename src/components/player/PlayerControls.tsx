@@ -86,6 +86,7 @@ export function PlayerControls({ player, lines, hasLines, videoDurationMs, width
         >
           <AppText
             variant="smallLabel"
+            lang="en"
             weight={700}
             color={rate === 1 ? 'textSecondary' : 'text'}
             maxFontSizeMultiplier={1.1}

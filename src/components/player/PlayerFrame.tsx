@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/src/theme';
+import { spacing, useTheme } from '@/src/theme';
 
 import type { PlayerLayout } from './playerLayout';
 
@@ -26,7 +26,7 @@ export function PlayerFrame({ layout, header, video, controls, renderPanel }: Pr
 
   // Toasts keep to the right edge, so the video is on the left in every language.
   const sideBySideStyle = direction === 'rtl' ? styles.reversedRow : styles.row;
-  const bottomInset = { paddingBottom: insets.bottom };
+  const bottomInset = { paddingBottom: Math.max(insets.bottom, layout.isCompact ? 0 : spacing.sm) };
 
   return (
     <View style={[styles.fill, isSideBySide && sideBySideStyle]}>

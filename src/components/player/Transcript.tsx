@@ -18,6 +18,9 @@ import { useWordMarks } from './useWordMarks';
 /** A longer move is a seek, and scrolling through it would only render rows that nobody reads. */
 const MAX_ANIMATED_ROW_COUNT = 3;
 
+/** A jump lands by estimated row heights, and is repeated once the rows have been measured. */
+const ROW_MEASUREMENT_MS = 300;
+
 type Props = {
   lesson: Lesson;
   lines: LineController;
@@ -50,18 +53,33 @@ export function Transcript({ lesson, lines, isNativeHidden, isShort, header, onL
 
   useEffect(() => {
     if (!isLoaded || !isFollowing) return;
-    function scrollToLine(index: number, isNearby: boolean): void {
-      const animated = isNearby && !isMotionReduced;
+    let correctionTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function scrollToCurrentLine(animated: boolean): void {
+      const index = lines.store.getState().cueIndex;
       if (index <= 0) listRef.current?.scrollToOffset({ offset: 0, animated });
       else
         void listRef.current?.scrollToIndex({ index, viewPosition: isShort ? 0 : 0.5, animated });
     }
-    scrollToLine(lines.store.getState().cueIndex, false);
-    return lines.store.subscribe(({ cueIndex }, previous) => {
+
+    function jumpToCurrentLine(): void {
+      scrollToCurrentLine(false);
+      clearTimeout(correctionTimer);
+      correctionTimer = setTimeout(() => scrollToCurrentLine(false), ROW_MEASUREMENT_MS);
+    }
+
+    jumpToCurrentLine();
+    const unsubscribe = lines.store.subscribe(({ cueIndex }, previous) => {
       const distance = Math.abs(cueIndex - previous.cueIndex);
-      if (distance > 0) scrollToLine(cueIndex, distance <= MAX_ANIMATED_ROW_COUNT);
+      if (distance > MAX_ANIMATED_ROW_COUNT) jumpToCurrentLine();
+      else if (distance > 0) scrollToCurrentLine(!isMotionReduced);
     });
-  }, [lines, isLoaded, isFollowing, isMotionReduced, isNativeHidden, isShort]);
+    return () => {
+      unsubscribe();
+      clearTimeout(correctionTimer);
+    };
+    // `lesson` and `isNativeHidden` change the heights of the rows above the current one.
+  }, [lines, isLoaded, isFollowing, isMotionReduced, isShort, lesson, isNativeHidden]);
 
   const stopFollowing = () => setIsFollowing(false);
 

@@ -11,7 +11,7 @@ const MAX_VIDEO_HEIGHT_RATIO = 0.42;
 const COMPACT_HEIGHT = 700;
 /** Three rows of the target line and two of the native line, in units of the font size. */
 const LINE_AREA_HEIGHT_EM = 7.2;
-const MAX_LINE_AREA_RATIO = 0.38;
+const MAX_LINE_AREA_RATIO = 0.41;
 
 export type PlayerLayout = ReturnType<typeof computePlayerLayout>;
 
@@ -29,8 +29,9 @@ export function computePlayerLayout(
   const maxVideoHeight = isSideBySide
     ? height - CONTROLS_HEIGHT - insets.bottom
     : height * MAX_VIDEO_HEIGHT_RATIO;
-  const videoHeight = Math.round(
-    Math.max(MIN_VIDEO_SIZE, Math.min(videoWidth / VIDEO_ASPECT_RATIO, maxVideoHeight)),
+  const videoHeight = Math.max(
+    MIN_VIDEO_SIZE,
+    Math.min(videoWidth / VIDEO_ASPECT_RATIO, maxVideoHeight),
   );
   const panelHeight = height - HEADER_HEIGHT - (isSideBySide ? 0 : videoHeight);
 
