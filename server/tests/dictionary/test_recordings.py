@@ -65,6 +65,12 @@ def test_a_downloaded_recording_has_its_credit_as_plain_text_after_another_impor
     assert find_recording(client, session)["credit"] == "Ana & Luis, CC BY-SA 4.0"
 
 
+def test_the_url_of_a_saved_recording_leads_to_its_page(client, session):
+    recording = find_recording(client, session)
+    response = client.get(recording["url"].replace(".mp3", "/source"), follow_redirects=False)
+    assert (response.status_code, response.headers["Location"]) == (307, recording["sourceUrl"])
+
+
 def test_a_byte_range_is_served(client, session, commons):
     response = client.get(find_recording(client, session)["url"], headers={"Range": "bytes=0-1"})
     assert (response.status_code, response.content) == (206, b"ID")

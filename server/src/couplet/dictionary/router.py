@@ -4,9 +4,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Response
+from fastapi.responses import RedirectResponse
 
-from couplet.dependencies import CurrentRuntime
-from couplet.dictionary.recordings import fetch_audio, find_cached_audio
+from couplet.dependencies import CurrentRuntime, DatabaseSession
+from couplet.dictionary.recordings import fetch_audio, find_cached_audio, load_recording_url
+from couplet.providers.recording_source import build_file_page_url
 from couplet.threads import ThreadPool, run_transaction
 
 BYTE_RANGE = re.compile(r"bytes=(\d{1,12})-(\d{0,12})")
@@ -31,6 +33,12 @@ async def get_recording(
     audio = await run_transaction(runtime, lambda session: find_cached_audio(session, recording_id))
     audio = audio or await download_pool.run(lambda: fetch_audio(runtime, recording_id))
     return build_audio_response(audio, range_header)
+
+
+@router.get("/recordings/{recording_id}/source", response_class=RedirectResponse)
+def redirect_to_recording_source(recording_id: UUID, session: DatabaseSession) -> str:
+    """Redirect to the page on Wikimedia Commons that states the recording's author and licence."""
+    return build_file_page_url(load_recording_url(session, recording_id))
 
 
 def build_audio_response(audio: bytes, range_header: str) -> AudioResponse:
