@@ -1,6 +1,7 @@
 import type { Clock } from '@/src/utils/clock';
 
 import { createAccount, createAccountApi } from './account';
+import { createDiscoverApi } from './discover';
 import { createLookupsApi } from './lookups';
 import { HttpError, matchRoute, type ApiRequest, type Handler, type Routes } from './routing';
 import { createSyncApi } from './sync';
@@ -33,11 +34,13 @@ export function createInMemoryApi(clock: Clock) {
   const context = { clock, account: createAccount(clock) };
   const accountApi = createAccountApi(context);
   const videos = createVideosApi(context);
+  const discover = createDiscoverApi();
   const lookups = createLookupsApi(context);
   const sync = createSyncApi(context);
   const routes: Routes = {
     ...accountApi.routes,
     ...videos.routes,
+    ...discover.routes,
     ...lookups.routes,
     ...sync.routes,
   };
@@ -70,6 +73,7 @@ export function createInMemoryApi(clock: Clock) {
     account: context.account,
     setTier: accountApi.setTier,
     videos,
+    discover,
     lookups,
     sync,
 

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CatalogFilter, ShelfName } from './shelves';
+
 export const PAYWALL_REASONS = [
   'upgrade',
   'translationLimit',
@@ -10,8 +12,6 @@ export const PAYWALL_REASONS = [
 ] as const;
 
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
-
-export type ShelfName = 'beginner' | 'intermediate' | 'advanced' | 'recommended';
 
 export type TabParams = {
   Discover: undefined;
@@ -24,7 +24,7 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Player: { videoId: string; startMs?: number };
-  Shelf: { shelf: ShelfName; topic?: string };
+  Shelf: { shelf: ShelfName } & CatalogFilter;
   History: undefined;
   KnownWords: undefined;
   ReviewSession: undefined;

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, ErrorText } from '@/src/components/ui';
 import { getErrorMessage, hasErrorCode } from '@/src/data/apiError';
 import type { WordContext, WordDetail } from '@/src/data/learner';
+import { useFillMeaning } from '@/src/data/lookups';
 import { usePaywall } from '@/src/hooks/usePaywall';
 import { spacing } from '@/src/theme';
-
-import { useFillMeaning } from './useFillMeaning';
 
 type Props = { word: WordDetail; context: WordContext; onType: () => void };
 
@@ -15,7 +14,8 @@ type Props = { word: WordDetail; context: WordContext; onType: () => void };
 export function MissingMeaning({ word, context, onType }: Props) {
   const { t } = useTranslation();
   const openPaywall = usePaywall();
-  const { mutate, data: isFound, error, isPending } = useFillMeaning(word, context);
+  const term = { ...context, language: word.language, lemma: word.lemma };
+  const { mutate, data: isFound, error, isPending } = useFillMeaning(term);
   const isLimitError = (cause: unknown) => hasErrorCode(cause, 'translation_limit_reached');
 
   function lookUpMeaning() {
