@@ -1,3 +1,5 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
 import { expoAudioOutput } from '@/src/services/pronunciation/expoAudioOutput';
 import type { Services } from '@/src/services/services';
 
@@ -26,6 +28,12 @@ export const browserDevice: Pick<Services, 'audioOutput' | 'files' | 'notifier'>
       link.click();
     },
     deleteDownloads: async () => {},
+    async pickFile() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      if (file === undefined) return null;
+      const readBytes = async () => new Uint8Array(await file.arrayBuffer());
+      return { name: file.name, size: file.size, readBytes };
+    },
   },
 
   // A web page cannot schedule a notification, so the preview only has the permission.

@@ -50,7 +50,8 @@ export function createDiscoverApi() {
     }),
     'POST /videos/resolve': ({ body }): Schemas['VideoLink'] => {
       const { text } = body as Schemas['LinkRequest'];
-      const [, videoId, startSec = 0] = /(?:^|youtu\.be\/)([\w-]{11})(?:\?t=(\d+))?$/.exec(text) ?? [];
+      const [, videoId, startSec = 0] =
+        /(?:^|youtu\.be\/)([\w-]{11})(?:\?t=(\d+))?$/.exec(text) ?? [];
       if (videoId) return { videoId, startSec: Number(startSec) };
       throw new HttpError(422, text.includes('/@') ? 'channel_link' : 'not_a_video');
     },

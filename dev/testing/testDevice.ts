@@ -25,6 +25,7 @@ function createTestFiles() {
     },
     shareDownload: async (download) => void sharedDownloads.push(download),
     deleteDownloads: async () => cachedUrls.clear(),
+    pickFile: async () => null,
   };
   return { ...files, cachedUrls, sharedDownloads };
 }

@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  ErrorState,
-  Skeleton,
-  SkeletonGroup,
-  StateView,
-} from '@/src/components/ui';
+import { Button, ErrorState, Skeleton, SkeletonGroup, StateView } from '@/src/components/ui';
 import { hasErrorCode } from '@/src/data/apiError';
 import { radii, sizes, spacing } from '@/src/theme';
 

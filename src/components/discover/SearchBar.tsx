@@ -22,7 +22,9 @@ export function SearchBar({ search, hasHistory }: Props) {
           maxLength={MAX_INPUT_LENGTH}
           onChangeText={search.setText}
           onSubmitEditing={search.submitText}
-          trailing={<Button variant="text" label={t('discover.paste')} onPress={search.pasteText} />}
+          trailing={
+            <Button variant="text" label={t('discover.paste')} onPress={search.pasteText} />
+          }
         />
       </View>
       {hasHistory && (

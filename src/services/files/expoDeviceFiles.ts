@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { v5 as createUuidV5 } from 'uuid';
@@ -31,5 +32,12 @@ export const expoDeviceFiles: DeviceFiles = {
 
   async deleteDownloads() {
     getDownloadDirectory().delete();
+  },
+
+  async pickFile() {
+    const [asset] = (await getDocumentAsync()).assets ?? [];
+    if (asset === undefined) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
   },
 };
