@@ -1,10 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from couplet.errors import UnauthorizedError
 from couplet.users.models import User
+
+LOCK_QUERY = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
 class AccountDeletedError(UnauthorizedError):
@@ -17,5 +19,5 @@ def lock_user(session: Session, user_id: UUID) -> None:
 
     FOR NO KEY UPDATE does not conflict with the lock that a foreign-key check takes; FOR UPDATE deadlocks.
     """
-    if session.scalar(select(User.id).where(User.id == user_id).with_for_update(key_share=True)) is None:
+    if session.scalar(LOCK_QUERY, {"user_id": user_id}) is None:
         raise AccountDeletedError
