@@ -7,7 +7,5 @@ appId: app.couplet.mobile
 - tapOn: mercado
 - tapOn: Save
 - assertVisible: Saved
-- tapOn:
-    text: Close
-    below: mercado
 - tapOn: Close
+- tapOn: Close the player
