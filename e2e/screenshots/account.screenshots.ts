@@ -100,6 +100,15 @@ test('subtitle settings for Japanese', async ({ page, signIn }) => {
   await captureScreen(page, 'settings-highlight-colors');
 });
 
+test('reminder permission denied', async ({ page, context, signIn }) => {
+  await signIn();
+  // Granting an empty list denies every permission.
+  await context.grantPermissions([]);
+  await page.goto('/settings/review');
+  await page.getByRole('switch', { name: 'Review reminder' }).click();
+  await captureText(page, /Notifications are turned off/, 'settings-reminder-denied');
+});
+
 test('sign-out with unsynced changes', async ({ page, signIn }) => {
   await signIn();
   await page.route(`${API_URL}/sync`, (route) => route.abort());
