@@ -1,0 +1,1 @@
+"""Fills Discover from channels, playlists and links, and keeps it current."""
