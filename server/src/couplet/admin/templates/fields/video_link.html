@@ -1,0 +1,1 @@
+<a href="https://www.youtube.com/watch?v={{ data | urlencode }}" target="_blank" rel="noreferrer">youtu.be/{{ data }}</a>

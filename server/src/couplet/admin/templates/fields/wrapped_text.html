@@ -1,0 +1,1 @@
+<div class="wrapped-text"><bdi>{{ data }}</bdi></div>

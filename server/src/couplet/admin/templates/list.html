@@ -1,0 +1,3 @@
+{% extends "@core/list.html" %}
+
+{% block list_empty scoped %}{{ view.empty_message }}{% endblock %}
