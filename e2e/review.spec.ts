@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { reviewWord, saveWord } from '@/dev/testing/learnerData';
+import { saveWord } from '@/dev/testing/learnerData';
 import { DAY_MS } from '@/src/utils/clock';
 
 import { expect, test } from './support/fixtures';
 import { fetchServerRecords, getDemoVideoFields, seedLearnerData } from './support/learnerData';
+import { seedBrokenStreak } from './support/sampleVocabulary';
 
 async function answerGood(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Show answer' }).click();
@@ -66,18 +67,7 @@ test('acceptance 10: a 5-day streak that ended the day before yesterday shows as
   page,
   signIn,
 }) => {
-  const learner = await signIn();
-  await seedLearnerData(
-    learner,
-    async (store, clock) => {
-      const { wordId } = await saveWord(store);
-      for (let dayIndex = 0; dayIndex < 5; dayIndex++) {
-        await reviewWord(store, wordId);
-        clock.advance(DAY_MS);
-      }
-    },
-    6,
-  );
+  await seedBrokenStreak(await signIn(), 5);
 
   await page.goto('/progress');
 

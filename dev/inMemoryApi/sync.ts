@@ -2,7 +2,7 @@ import type { Schemas } from '@/src/data/apiClient';
 
 import type { ApiContext, Routes } from './routing';
 
-function createEmptyChanges(): Schemas['Changes'] {
+export function createEmptyChanges(): Schemas['Changes'] {
   return {
     tombstones: [],
     words: [],

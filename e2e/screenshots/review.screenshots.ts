@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { reviewWord, saveWord } from '@/dev/testing/learnerData';
-import { DAY_MS } from '@/src/utils/clock';
+import { saveWord } from '@/dev/testing/learnerData';
 
 import { expect, test } from '../support/fixtures';
 import { seedLearnerData } from '../support/learnerData';
-import { FEATURED_WORD, seedYearOfPractice } from '../support/sampleVocabulary';
+import { FEATURED_WORD, seedBrokenStreak, seedYearOfPractice } from '../support/sampleVocabulary';
 import { captureScreen } from '../support/screenshots';
 
 const VARIANTS = [
@@ -85,17 +84,7 @@ test('the first day', async ({ page, signIn }) => {
 });
 
 test('a broken streak with nothing due', async ({ page, signIn }) => {
-  await seedLearnerData(
-    await signIn(),
-    async (store, clock) => {
-      const { wordId } = await saveWord(store);
-      for (let dayIndex = 0; dayIndex < 5; dayIndex++) {
-        await reviewWord(store, wordId);
-        clock.advance(DAY_MS);
-      }
-    },
-    6,
-  );
+  await seedBrokenStreak(await signIn(), 5);
   await page.goto('/review');
   await expect(page.getByText(/^Nothing due/)).toBeVisible();
   await captureScreen(page, 'review-nothing-due');

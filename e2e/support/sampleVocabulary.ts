@@ -68,3 +68,15 @@ async function practiseForAYear(store: LearnerStore, clock: TestClock): Promise<
 export function seedYearOfPractice(learner: Learner): Promise<void> {
   return seedLearnerData(learner, practiseForAYear, HISTORY_DAY_COUNT);
 }
+
+/** Gives the learner a review on each of `dayCount` days, the last of them the day before yesterday. */
+export function seedBrokenStreak(learner: Learner, dayCount: number): Promise<void> {
+  async function practiseDaily(store: LearnerStore, clock: TestClock): Promise<void> {
+    const { wordId } = await saveWord(store);
+    for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+      await reviewWord(store, wordId);
+      clock.advance(DAY_MS);
+    }
+  }
+  return seedLearnerData(learner, practiseDaily, dayCount + 1);
+}

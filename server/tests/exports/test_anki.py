@@ -8,7 +8,7 @@ from uuid import UUID
 import pytest
 from anki.collection import Collection, ImportAnkiPackageRequest
 
-from couplet.users.service import get_user_directory
+from couplet.frames.files import build_frame_url, create_frame_path
 from couplet.vocabulary.service import set_context_frame
 
 
@@ -88,10 +88,9 @@ def test_further_sentences_share_the_note(save_word, import_export, clock):
 
 def test_the_frame_is_imported_as_media(save_word, import_export, collection, settings, session, learner):
     context_id = UUID(save_word()["context"]["id"])
-    frame_path = get_user_directory(settings, learner.user.id) / "frames" / "scene.jpg"
-    frame_path.parent.mkdir(parents=True)
+    frame_path = create_frame_path(settings, learner.user.id, "capture")
     frame_path.write_bytes(b"frame")
-    set_context_frame(session, learner.user.id, context_id, "/frames/scene.jpg")
+    set_context_frame(session, learner.user.id, context_id, build_frame_url(frame_path))
     session.commit()
 
     [note] = import_export()

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,7 @@ type Props = { query: Parameters<typeof useWordList>[0]; onClearFilters: () => v
 
 export function WordList({ query, onClearFilters }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatDue = useFormatDue();
   const {
     data: words,
@@ -45,6 +47,11 @@ export function WordList({ query, onClearFilters }: Props) {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query.language, query.search, query.state]);
+
+  function loadNextPage() {
+    // A hidden list can measure its rows as empty, and would then load every page.
+    if (navigation.isFocused() && hasNextPage && !isFetchingNextPage) void fetchNextPage();
+  }
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (words === undefined) {
@@ -77,7 +84,7 @@ export function WordList({ query, onClearFilters }: Props) {
           action={{ label: t('words.noMatches.action'), onPress: onClearFilters }}
         />
       }
-      onEndReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // A newly saved word goes to the top, where it must not be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}

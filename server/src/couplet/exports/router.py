@@ -13,8 +13,8 @@ from couplet.dependencies import CurrentRuntime
 from couplet.exports.anki_package import write_anki_package
 from couplet.exports.spreadsheet import build_csv
 from couplet.exports.words import ExportedWord, load_words
+from couplet.frames.files import find_frame_path
 from couplet.runtime import Runtime
-from couplet.users.service import get_user_directory
 from couplet.vocabulary.models import WordContext
 
 router = APIRouter(prefix="/exports", tags=["exports"])
@@ -54,10 +54,7 @@ def export_anki_deck(user: DetachedUser, runtime: CurrentRuntime) -> AnkiRespons
     """Return every word as an Anki note. Importing a later export updates the same notes."""
 
     def find_frame(context: WordContext) -> Path | None:
-        if context.frame_url is None:
-            return None
-        path = get_user_directory(runtime.settings, user.id) / "frames" / Path(context.frame_url).name
-        return path if path.is_file() else None
+        return find_frame_path(runtime.settings, user.id, context.frame_url) if context.frame_url else None
 
     words = start_export(runtime, user.id)
     package = TemporaryFile()  # noqa: SIM115 (stream_file closes it)

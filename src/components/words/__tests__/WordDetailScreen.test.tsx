@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { saveWord } from '@/dev/testing/learnerData';
 import { renderScreen } from '@/dev/testing/renderScreen';
@@ -46,6 +47,15 @@ test('the frame opens the video at the sentence', async () => {
     name: 'Player',
     params: { videoId: 'demo-es-001', startMs: 12_000 },
   });
+});
+
+test("a recording's credit links to its source", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderDetail([{ audioUrl: '/recordings/1.mp3' }]);
+
+  fireEvent.press(screen.getByRole('link', { name: 'Recording: Wikimedia Commons' }));
+
+  expect(openUrl).toHaveBeenCalledWith('https://api.test/recordings/1/source');
 });
 
 test.each(['Meaning', 'Sentence', 'Note'])('an edited %s is shown after saving', async (label) => {
