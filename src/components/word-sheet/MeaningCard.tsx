@@ -3,11 +3,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Icon, Skeleton, SkeletonGroup, Touchable } from '@/src/components/ui';
 import { useSettings } from '@/src/storage/settingsStore';
-import { radii, spacing, useTheme } from '@/src/theme';
+import { getLineHeight, radii, spacing, textVariants, useTheme } from '@/src/theme';
 
-const CARD_HEIGHT = 92;
+/** The label, the meaning and two lines of the note. */
+const LINE_VARIANTS = ['caption', 'section', 'detail', 'detail'] as const;
+const VERTICAL_PADDING = 7;
 const MAX_FONT_SCALE = 2;
 const MAX_LARGE_MEANING_LENGTH = 28;
+
+function useCardHeight(lang: string): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textHeight = LINE_VARIANTS.map((variant) => textVariants[variant]).reduce(
+    (sum, { fontSize, lineHeight }) => sum + getLineHeight(fontSize, lineHeight, lang),
+    0,
+  );
+  return textHeight * fontScale + 2 * VERTICAL_PADDING;
+}
 
 type Props = {
   label: string;
@@ -22,7 +33,7 @@ type Props = {
 export function MeaningCard({ label, meaning, note, isChosen = false, onChoose }: Props) {
   const { colors } = useTheme();
   const nativeLang = useSettings((settings) => settings.nativeLang);
-  const height = CARD_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const height = useCardHeight(nativeLang);
   const [isExpanded, setIsExpanded] = useState(false);
   const cardStyle = [
     styles.card,
@@ -93,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: VERTICAL_PADDING,
     borderRadius: radii.card,
   },
   texts: { flex: 1, alignItems: 'flex-start' },
