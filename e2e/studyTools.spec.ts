@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import {
   fetchCues,
+  followVideoLink,
   getButton,
   getPositionMs,
   getTargetLine,
@@ -115,8 +116,9 @@ test('a video resumes where the scrubber left it', async ({ page, signIn }) => {
   await expect.poll(() => getPositionMs(page)).toBeGreaterThan(10_000);
   const lineText = await getTargetLine(page).textContent();
   await getButton(page, 'Close the player').click();
+  await expect(page).toHaveURL('/');
 
-  await page.getByRole('button', { name: /Continue watching/ }).click();
+  await followVideoLink(page, MARKET);
 
   await expect(getTargetLine(page)).toHaveText(lineText ?? '');
 });

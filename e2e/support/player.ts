@@ -43,8 +43,9 @@ export async function copyVideo(page: Page, videoId: string): Promise<string> {
 /** Opens the Player with the video paused, as a browser that blocks autoplay would leave it. */
 export async function openVideo(page: Page, videoId: string, startMs = 0): Promise<void> {
   await page.addInitScript(() => {
-    if (window === window.top) return;
     const { play } = HTMLMediaElement.prototype;
+    // Each earlier call of `openVideo` has added this script too.
+    if (window === window.top || play.name !== 'play') return;
     HTMLMediaElement.prototype.play = async () => {
       HTMLMediaElement.prototype.play = play;
       throw new DOMException('Autoplay is blocked.', 'NotAllowedError');
@@ -52,6 +53,14 @@ export async function openVideo(page: Page, videoId: string, startMs = 0): Promi
   });
   await page.goto(`/video/${videoId}?startMs=${startMs}`);
   await expect(page.getByTestId('play-button')).toBeEnabled();
+}
+
+/** Follows a link to the Player in the running app, without loading the page again. */
+export async function followVideoLink(page: Page, videoId: string): Promise<void> {
+  await page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/video/${videoId}`);
 }
 
 /** Opens the Player, paused at the start of the cue at `cueIndex`. */
