@@ -21,14 +21,14 @@ test('a learner signs in, opens a video, saves a word and finds it in the list',
   await submitCode(page, email);
   await page.getByTestId('shelf-beginner').getByText('Un día en el mercado').first().click();
 
-  await page.getByTestId('transcript').getByRole('button', { name: 'abuela', exact: true }).click();
-  await expect(getSenses(page).first()).toContainText('grandmother');
+  await tapWord(page, 'mercado');
+  await expect(getSenses(page).first()).toContainText('market');
   await getSheetButton(page, 'Save').click();
   await expect(getSheetButton(page, 'Saved')).toBeVisible();
   await getButton(page, 'Close the player').click();
   await page.getByRole('tab', { name: 'Words' }).click();
 
-  await expect(page.getByTestId('word-row')).toContainText(['abuelagrandmother']);
+  await expect(page.getByTestId('word-row')).toContainText(['mercadomarket']);
 });
 
 test('acceptance 1: after 14 lookups the first word has a meaning and the second the paywall', async ({

@@ -73,14 +73,15 @@ test('word sheet: saving, phrases and known words', async ({ page, signIn }) => 
   await closeSheet(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await tapWord(page, 'abuela');
+  await captureSheet(page, 'Feminine noun', 'word-sheet-dark');
   await getSheetButton(page, 'I know it').click();
   await captureSheet(page, 'Known', 'word-sheet-known-dark');
 });
 
 test('word sheet: expression', async ({ page, signIn }) => {
-  await openLine(page, await signIn(), 'demo-es-005');
-  await page.getByTestId('transcript').getByRole('button', { name: 'realidad' }).click();
-  await captureSheet(page, /From the dictionary.*Part of an expression/, 'word-sheet-expression');
+  await openLine(page, await signIn(), 'demo-es-005', 2);
+  await tapWord(page, 'realidad');
+  await captureSheet(page, 'Part of an expression', 'word-sheet-expression');
 });
 
 test('word sheet: results and failures', async ({ page, signIn }) => {
@@ -94,8 +95,12 @@ test('word sheet: results and failures', async ({ page, signIn }) => {
   await stallResponse(page, '/lookup');
   await tapWord(page, 'abuela');
   await captureSheet(page, 'abuela', 'word-sheet-loading');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await consumeTranslations(learner, 14);
+});
+
+test('word sheet: limit and offline', async ({ page, signIn }) => {
+  const learner = await signIn();
+  await consumeTranslations(learner, 15);
+  await openLine(page, learner, MARKET_VIDEO_ID);
   await tapWord(page, 'voy');
   await captureSheet(page, 'Get Premium', 'word-sheet-limit');
   await page.context().setOffline(true);

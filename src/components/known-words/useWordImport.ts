@@ -5,6 +5,7 @@ import { useServices } from '@/src/services/services';
 import {
   extractWords,
   findWordColumns,
+  getDefaultColumn,
   type ColumnChoice,
 } from '@/src/services/word-import/wordExtraction';
 import { parseWordTable, readTextFile } from '@/src/services/word-import/wordTable';
@@ -18,7 +19,7 @@ function buildPreview(text: string, choice: ColumnChoice | undefined, lang: Targ
   try {
     const table = parseWordTable(text);
     const columns = findWordColumns(table, lang);
-    const column = choice ?? (table.hasColumns ? columns[0] : undefined) ?? 'all';
+    const column = choice ?? getDefaultColumn(table, lang);
     const choices: ColumnChoice[] =
       table.rows.length > 1 && columns.length > 1 ? [...columns, 'all'] : [];
     return { preview: { ...extractWords(table, column, lang), column, choices } };

@@ -50,11 +50,13 @@ export function MeaningCard({ label, meaning, note, isChosen = false, onChoose }
     const skeletonStyle = [styles.skeleton, { backgroundColor: colors.card }];
     return (
       <View style={cardStyle}>
-        <SkeletonGroup style={styles.texts}>
+        <View style={styles.texts}>
           {heading}
-          <Skeleton width="45%" height={20} style={skeletonStyle} />
-          <Skeleton width="75%" height={12} style={skeletonStyle} />
-        </SkeletonGroup>
+          <SkeletonGroup style={styles.skeletons}>
+            <Skeleton width="45%" height={20} style={skeletonStyle} />
+            <Skeleton width="75%" height={12} style={skeletonStyle} />
+          </SkeletonGroup>
+        </View>
       </View>
     );
   }
@@ -109,5 +111,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, alignItems: 'flex-start' },
   text: { maxWidth: '100%' },
+  skeletons: { alignSelf: 'stretch' },
   skeleton: { marginTop: 6 },
 });

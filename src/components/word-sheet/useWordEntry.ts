@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { WordSelection } from '@/src/components/player/selection';
 import { showToast } from '@/src/components/ui';
-import { useEditMeaning, useLemmaSets, useSavedContext } from '@/src/data/learner';
+import { useEditMeaning, useIsLemmaSaved, useSavedContext } from '@/src/data/learner';
 import { getAutomaticMeaning, useLookup } from '@/src/data/lookups';
+import { getContextId } from '@/src/storage/ids';
 import type { Meaning } from '@/src/storage/records';
 
 import { getSelectedTerm, getSingleToken, type CardContent } from './selectedTerm';
@@ -19,9 +20,11 @@ export function useWordEntry(selection: WordSelection) {
 
   const selectedTerm = getSelectedTerm(selection);
   const selectedSave = useSavedContext(selectedTerm);
-  const isLemmaSaved = useLemmaSets(selection.lang).saved.has(selectedTerm.lemma);
+  const isLemmaSaved = useIsLemmaSaved(selectedTerm);
+  // The lookup of an unsaved word does not wait for the database.
   const needsLookup =
-    !isLemmaSaved || (selectedSave.isFetchedAfterMount && !selectedSave.data?.context?.meaning);
+    isLemmaSaved === false ||
+    (selectedSave.isFetchedAfterMount && !selectedSave.data?.context?.meaning);
   const lookup = useLookup(selectedTerm, needsLookup);
   const { result } = lookup;
 
@@ -29,7 +32,7 @@ export function useWordEntry(selection: WordSelection) {
   const term = { ...selectedTerm, lemma: headword ?? selectedTerm.lemma };
   const context = useSavedContext(term).data?.context;
 
-  const { meaning, meaningSource } = context ?? chosenMeaning ?? getAutomaticMeaning(result);
+  const { meaning, meaningSource } = chosenMeaning ?? context ?? getAutomaticMeaning(result);
   const content: CardContent = {
     meaning,
     meaningSource,
@@ -41,9 +44,9 @@ export function useWordEntry(selection: WordSelection) {
   function chooseMeaning(text: string): void {
     const edit: Meaning = { meaning: text, meaningSource: 'chosen' };
     setChosenMeaning(edit);
-    if (!context) return;
+    // Has no effect on an unsaved term, and follows a save that is still being written.
     editMeaning.mutate(
-      { contextId: context.id, ...edit },
+      { contextId: getContextId(term), ...edit },
       { onError: () => showToast(t('wordSheet.saveFailed')) },
     );
   }

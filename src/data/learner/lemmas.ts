@@ -1,7 +1,8 @@
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   getLemmaSets,
+  type KnownWordsEdit,
   LEMMA_CATEGORIES,
   type LemmaSets,
   recordTranslation,
@@ -29,6 +30,12 @@ export function useLemmaSets(language: TargetLanguage): LemmaSets {
     staleTime: Infinity,
   });
   return data ?? EMPTY_LEMMA_SETS;
+}
+
+/** Returns undefined until the sets have loaded. */
+export function useIsLemmaSaved({ language, lemma }: LemmaKey): boolean | undefined {
+  const lemmaSets = useLemmaSets(language);
+  return lemmaSets === EMPTY_LEMMA_SETS ? undefined : lemmaSets.saved.has(lemma);
 }
 
 function patchLemmaSets(sets: LemmaSets, lemmas: readonly string[], current: LemmaSets): LemmaSets {
@@ -67,4 +74,21 @@ export async function refreshLemmaSets(
 }
 
 export const useRecordTranslation = () => useLearnerMutation(recordTranslation);
-export const useSetKnownWords = () => useLearnerMutation(setKnownWords);
+
+/** Patches the cached sets before the write, so highlights do not wait for the database. */
+export function useSetKnownWords() {
+  const { userId } = useLearner();
+  const queryClient = useQueryClient();
+  return useLearnerMutation((store, edit: KnownWordsEdit) => {
+    const queryKey = getLearnerQueryKey(userId, 'lemmaSets', edit.language);
+    const known = new Set(edit.isKnown ? edit.lemmas : []);
+    queryClient.setQueryData<LemmaSets>(
+      queryKey,
+      (sets) => sets && patchLemmaSets(sets, edit.lemmas, { ...sets, known }),
+    );
+    return setKnownWords(store, edit).catch(async (error: unknown) => {
+      await queryClient.invalidateQueries({ queryKey });
+      throw error;
+    });
+  });
+}

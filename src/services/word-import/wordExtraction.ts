@@ -9,6 +9,7 @@ const MAX_WORDS_PER_ENTRY = 4;
 const MAX_ENTRY_LENGTH = 50;
 const MAX_UNSPACED_ENTRY_LENGTH = 16;
 const MAX_COLUMN_COUNT = 12;
+const SAMPLE_ROW_COUNT = 20;
 
 /** Learners write these before a dictionary form: `der Hund`, `to eat`, `l'eau`. */
 const LEADING_ARTICLES: Partial<Record<TargetLanguage, RegExp>> = {
@@ -65,11 +66,16 @@ function isWordSized(entry: string, lang: TargetLanguage): boolean {
 
 /** Returns the indexes of the first columns that contain words. */
 export function findWordColumns({ rows }: WordTable, lang: TargetLanguage): number[] {
+  const sampleRows = rows.slice(-SAMPLE_ROW_COUNT);
   return Array.from({ length: MAX_COLUMN_COUNT }, (_, index) => index).filter((index) => {
-    const sampleRows = rows.slice(-20);
     const wordRows = sampleRows.filter((row) => extractEntry(row[index] ?? '', lang) !== '');
     return wordRows.length * 2 >= sampleRows.length && wordRows.length > 0;
   });
+}
+
+export function getDefaultColumn(table: WordTable, lang: TargetLanguage): ColumnChoice {
+  if (!table.hasColumns) return 'all';
+  return table.titledColumn ?? findWordColumns(table, lang)[0] ?? 'all';
 }
 
 /** `skippedCount` is the number of entries that are sentences or longer. */

@@ -15,7 +15,9 @@ const ANKI_SEPARATORS: Record<string, string> = {
   pipe: '|',
   colon: ':',
 };
-const EXCEL_SEPARATOR_LINE = /^sep=.\n/;
+/** Excel's separator hint, and the code fence around a list that was copied from a chat. */
+const IGNORED_LINES = /^(?:sep=.|```\w*)$\n?/gm;
+const MAX_TITLE_ROW_COUNT = 5;
 /** What people type between a word and its meaning. */
 const MEANING_SEPARATOR = / +[-–—] +| *(?:->|=>|[=:：→|]) */;
 const COLUMN_TITLE = /^(words?|front|lemma|terms?|expression|vocabulary)$/i;
@@ -24,6 +26,8 @@ export type WordTable = {
   rows: string[][];
   /** False for a plain list, in which every cell is a word. */
   hasColumns: boolean;
+  /** The index of the column whose title says that it holds the words. */
+  titledColumn?: number;
 };
 
 type ErrorCode = 'tooLarge' | 'tooManyWords' | 'ankiPackage' | 'notText' | 'unclosedQuote';
@@ -109,29 +113,31 @@ function parseList(text: string): WordTable {
   return { rows, hasColumns: lastRowLength > 1 && fullRowCount > Math.max(1, rows.length / 2) };
 }
 
-/** Removes a row of column titles and whatever is above it. */
-function removeTitleRows(rows: string[][]): string[][] {
-  const titleIndex = rows
-    .slice(0, 5)
-    .findIndex((row) => row.length > 1 && row.some((cell) => COLUMN_TITLE.test(cell.trim())));
-  return rows.slice(titleIndex + 1);
+/** Removes a row of column titles and whatever is above it, and notes the column of the words. */
+function applyTitleRow(table: WordTable): WordTable {
+  for (const [rowIndex, row] of table.rows.slice(0, MAX_TITLE_ROW_COUNT).entries()) {
+    const titledColumn = row.findIndex((cell) => COLUMN_TITLE.test(cell.trim()));
+    if (titledColumn >= 0 && row.length > 1) {
+      return { ...table, rows: table.rows.slice(rowIndex + 1), titledColumn };
+    }
+  }
+  return table;
 }
 
 export function parseWordTable(text: string): WordTable {
   const cleanText = text
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n')
-    .replace(EXCEL_SEPARATOR_LINE, '');
+    .replace(IGNORED_LINES, '');
   const { headers, body } = splitAnkiHeaders(cleanText);
   const isAnkiExport = headers.has('separator');
   const { rows, hasColumns } = isAnkiExport
     ? { rows: parseAnkiNotes(body, headers), hasColumns: true }
     : parseList(body.replace(/[，、،]/g, ','));
 
-  const filledRows = rows.filter(hasContent);
-  const wordRows = hasColumns && !isAnkiExport ? removeTitleRows(filledRows) : filledRows;
-  if ((hasColumns ? wordRows : wordRows.flat()).length > MAX_WORD_COUNT) {
+  const table = { rows: rows.filter(hasContent), hasColumns };
+  if ((hasColumns ? table.rows : table.rows.flat()).length > MAX_WORD_COUNT) {
     throw new WordImportError('tooManyWords');
   }
-  return { rows: wordRows, hasColumns };
+  return hasColumns && !isAnkiExport ? applyTitleRow(table) : table;
 }

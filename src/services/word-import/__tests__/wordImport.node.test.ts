@@ -1,12 +1,11 @@
 import type { TargetLanguage } from '@/src/utils/languages';
 
-import { extractWords, findWordColumns } from '../wordExtraction';
+import { extractWords, getDefaultColumn } from '../wordExtraction';
 import { MAX_WORD_COUNT, parseWordTable, readTextFile } from '../wordTable';
 
 function importText(text: string, lang: TargetLanguage = 'es') {
   const table = parseWordTable(text);
-  const column = table.hasColumns ? findWordColumns(table, lang)[0] : undefined;
-  return extractWords(table, column ?? 'all', lang);
+  return extractWords(table, getDefaultColumn(table, lang), lang);
 }
 
 function readBytes(bytes: Uint8Array, size = bytes.length) {
@@ -23,6 +22,7 @@ test.each([
   ['meanings', 'día - day, daytime\nqueso = cheese\npan: bread'],
   ['decomposed accents', 'di\u0301a\nqueso\npan'],
   ['a spreadsheet', 'My list;\n\nWord;Meaning\ndía;"day; daytime"\nqueso;cheese\n;\npan;bread'],
+  ['a titled second column', '```csv\nMeaning,Word\nday,día\ncheese,queso\nbread,pan\n```'],
   ['a numbered table', '1\tdía\tday\n2\tqueso\tcheese\n3\tpan\tbread'],
   [
     'an Anki export',
