@@ -3,7 +3,7 @@
 from dataclasses import fields
 
 from couplet.runtime import Runtime
-from dev.dictionary import has_only_demo_dictionary
+from dev.demo.dictionary_loading import has_only_demo_dictionary
 
 
 def print_summary(runtime: Runtime) -> None:

@@ -21,9 +21,9 @@ from couplet.providers.production import create_production_providers
 from couplet.runtime import Runtime, create_runtime
 from couplet.settings import Settings
 from couplet.task_queue import Task
-from dev.accounts import create_learner
 from dev.databases import create_temporary_database
-from dev.synthetic_history import insert_synthetic_history
+from dev.testing.accounts import create_learner
+from dev.testing.synthetic_history import insert_synthetic_history
 
 simulated_time: ContextVar[datetime | None] = ContextVar("simulated_time", default=None)
 

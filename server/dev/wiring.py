@@ -6,18 +6,18 @@ from pydantic import DirectoryPath, SecretStr
 from couplet.providers.production import create_production_providers
 from couplet.runtime import Runtime, create_runtime
 from couplet.settings import Settings
+from dev.demo.dictionary_loading import load_demo_dictionary
 from dev.demo.loader import VIDEO_DIRECTORY
-from dev.dictionary import load_demo_dictionary
-from dev.language_model import DemoLanguageModel
-from dev.mailer import LogMailer
-from dev.mailer import router as mailer_router
-from dev.player_stand_in import router as player_router
-from dev.receipt_verifier import FakeReceiptVerifier
-from dev.speech_recognizer import DemoSpeechRecognizer
-from dev.video_copies import CopyingVideoSource
-from dev.video_copies import router as video_copies_router
-from dev.video_loading import load_local_videos
-from dev.video_routes import router as video_router
+from dev.demo.video_loading import load_local_videos
+from dev.stand_ins.language_model import DemoLanguageModel
+from dev.stand_ins.mailer import LogMailer
+from dev.stand_ins.mailer import router as mailer_router
+from dev.stand_ins.player import router as player_router
+from dev.stand_ins.receipt_verifier import FakeReceiptVerifier
+from dev.stand_ins.speech_recognizer import DemoSpeechRecognizer
+from dev.stand_ins.video_copies import CopyingVideoSource
+from dev.stand_ins.video_copies import router as video_copies_router
+from dev.stand_ins.video_routes import router as video_router
 
 DEV_ROUTERS: list[APIRouter] = [player_router, mailer_router, video_router, video_copies_router]
 

@@ -7,7 +7,7 @@ from couplet.catalog.cli import app
 from couplet.catalog.models import CatalogJob
 from couplet.catalog.tasks import run_catalog_jobs
 from couplet.videos.models import IS_LISTED, Video
-from dev.memory_video_source import MemoryVideoSource
+from dev.testing.memory_video_source import MemoryVideoSource
 
 CHANNEL = "@sample"
 VIDEO_ID = "video-00001"

@@ -9,10 +9,10 @@ from couplet.main import create_app
 from couplet.providers.registry import Providers
 from couplet.runtime import create_runtime
 from couplet.settings import Settings
-from dev.accounts import create_learner
 from dev.databases import create_temporary_database, delete_redis_keys
-from dev.mailer import LogMailer
-from dev.receipt_verifier import FakeReceiptVerifier
+from dev.stand_ins.mailer import LogMailer
+from dev.stand_ins.receipt_verifier import FakeReceiptVerifier
+from dev.testing.accounts import create_learner
 from tests.fakes import ManualClock, ManualTaskQueue, UnexpectedProvider
 
 

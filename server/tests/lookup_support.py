@@ -6,7 +6,7 @@ from threading import Event
 from couplet.dictionary.importer import ImportOptions, import_dictionary
 from couplet.linguistics.languages import TARGET_LANGUAGES
 from couplet.subtitles.models import Cue
-from dev.sample_videos import create_track, create_video
+from dev.testing.sample_videos import create_track, create_video
 
 RECORDING_URL = (
     "https://upload.wikimedia.org/wikipedia/commons/transcoded/a/ab/Es-ni%C3%B1o.ogg/Es-ni%C3%B1o.ogg.mp3"

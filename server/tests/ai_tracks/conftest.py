@@ -7,11 +7,11 @@ from couplet.ai_tracks.runner import run_step
 from couplet.providers.language_model import InvalidModelResponseError
 from couplet.providers.speech_recognizer_http import HttpSpeechRecognizer
 from couplet.subtitles.models import Cue, SubtitleTrack
-from dev.accounts import create_learner
-from dev.memory_video_source import MemoryVideoSource
-from dev.sample_videos import create_video
-from dev.tone_audio import PERIOD_MS, recognize_tones, write_tone_audio
-from dev.transcription_server import run_transcription_server
+from dev.testing.accounts import create_learner
+from dev.testing.memory_video_source import MemoryVideoSource
+from dev.testing.sample_videos import create_video
+from dev.testing.tone_audio import PERIOD_MS, recognize_tones, write_tone_audio
+from dev.testing.transcription_server import run_transcription_server
 
 LANGUAGES = {"targetLang": "es", "nativeLang": "en"}
 

@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 
 
 @pytest.mark.parametrize("kind", ["ai-subtitles", "ai-translation"])

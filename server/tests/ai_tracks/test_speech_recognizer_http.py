@@ -12,7 +12,7 @@ from couplet.providers.speech_recognizer import (
 from couplet.providers.speech_recognizer_http import HttpSpeechRecognizer
 from couplet.settings import Settings
 from dev.processes import find_free_port
-from dev.transcription_server import run_transcription_server
+from dev.testing.transcription_server import run_transcription_server
 
 FIRST_SEGMENT = {"start": 0.5, "end": 1, "text": " Hola."}
 SECOND_SEGMENT = {"start": 2, "end": 3, "text": " Adiós."}

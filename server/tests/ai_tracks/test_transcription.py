@@ -3,7 +3,7 @@ import pytest
 from couplet.ai_tracks.leases import claim_job
 from couplet.ai_tracks.runner import MAX_STEP_ATTEMPTS, run_step
 from couplet.ai_tracks.tasks import advance_jobs
-from dev.tone_audio import PERIOD_MS, TONE_START_MS, get_tone_text, recognize_tones
+from dev.testing.tone_audio import PERIOD_MS, TONE_START_MS, get_tone_text, recognize_tones
 
 TONE_COUNT = 12
 EXPECTED_TEXTS = [get_tone_text(index) for index in range(TONE_COUNT)]

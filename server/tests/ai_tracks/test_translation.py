@@ -3,7 +3,7 @@ from threading import Event
 
 import pytest
 
-from dev.sample_videos import create_track, create_video
+from dev.testing.sample_videos import create_track, create_video
 
 LINES = [f"Esta es la frase {index}." for index in range(24)]
 

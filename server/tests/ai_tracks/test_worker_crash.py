@@ -2,7 +2,7 @@ from threading import Event
 
 from couplet.task_queue import CeleryTaskQueue, Queue, create_celery
 from dev.processes import build_worker_command, export_settings, kill_process_group, run_process, wait_until
-from dev.tone_audio import get_tone_text, recognize_tones, write_tone_audio
+from dev.testing.tone_audio import get_tone_text, recognize_tones, write_tone_audio
 
 TONE_COUNT = 12
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from couplet.auth.models import UserSession
 from couplet.auth.tasks import delete_expired_credentials
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 
 
 def decode_claims(token):

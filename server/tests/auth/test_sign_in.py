@@ -6,7 +6,7 @@ from sqlalchemy import select
 from couplet.auth.emails import compose_sign_in_email
 from couplet.auth.models import SignInCode
 from couplet.linguistics.languages import NATIVE_LANGUAGES
-from dev.accounts import DEFAULT_PROFILE
+from dev.testing.accounts import DEFAULT_PROFILE
 
 EMAIL = "ana@example.com"
 

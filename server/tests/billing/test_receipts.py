@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from couplet.providers.production import create_production_providers
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 
 
 @pytest.fixture

@@ -11,8 +11,8 @@ from couplet.auth.sessions import start_session
 from couplet.database import create_database_engine
 from couplet.migrations import migrate_database
 from couplet.users.models import User
-from dev.accounts import Learner
 from dev.databases import create_temporary_database
+from dev.testing.accounts import Learner
 
 FIXTURE_DIRECTORY = Path(__file__).with_name("schema_0001")
 STORED_AT = datetime(2027, 1, 11, 12, tzinfo=UTC)

@@ -5,8 +5,8 @@ import schemathesis
 from hypothesis import HealthCheck, settings
 
 from couplet.main import create_app
-from dev.accounts import create_learner
 from dev.processes import SERVER_DIRECTORY
+from dev.testing.accounts import create_learner
 
 schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 schema.config.phases.coverage.enabled = False

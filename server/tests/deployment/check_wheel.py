@@ -9,9 +9,9 @@ import httpx
 import pytest
 
 from couplet.settings import Settings
-from dev.accounts import DEFAULT_PROFILE
 from dev.databases import create_temporary_database
 from dev.processes import SERVER_DIRECTORY, find_free_port, run_process, wait_until, wait_until_healthy
+from dev.testing.accounts import DEFAULT_PROFILE
 from tests.smtp_server import run_smtp_server
 
 EMAIL = "ana@example.com"

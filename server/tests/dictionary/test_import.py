@@ -8,8 +8,8 @@ from typer.testing import CliRunner
 from couplet.dictionary.cli import app
 from couplet.dictionary.models import DictionaryEntry
 from couplet.errors import CoupletError
-from dev.dictionary import has_only_demo_dictionary, load_demo_dictionary
-from tests.http_server import Reply, serve_http
+from dev.demo.dictionary_loading import has_only_demo_dictionary, load_demo_dictionary
+from dev.testing.http_server import Reply, serve_http
 from tests.lookup_support import build_entry, import_entries
 
 

@@ -5,7 +5,7 @@ import httpx
 import pytest
 
 from couplet.providers.recording_source_http import MAX_AUDIO_BYTES, HttpRecordingSource
-from tests.http_server import Reply, serve_http
+from dev.testing.http_server import Reply, serve_http
 from tests.lookup_support import RECORDING_URL, build_entry, import_entries, look_up
 
 AUDIO = b"ID3 recorded voice"

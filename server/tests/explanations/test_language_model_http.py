@@ -8,7 +8,7 @@ from couplet.lookups.prompts import MeaningResponse
 from couplet.providers.language_model import InvalidModelResponseError, LanguageModelUnavailableError, Prompt
 from couplet.providers.language_model_http import HttpLanguageModel
 from couplet.settings import Settings
-from tests.http_server import Reply, serve_http
+from dev.testing.http_server import Reply, serve_http
 
 PROMPT = Prompt("meaning", "Explain the word.", {"sentence": 'Dijo "casa".'}, max_tokens=50)
 CONTENT = '{"meaning": "house", "note": ""}'

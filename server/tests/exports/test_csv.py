@@ -5,7 +5,7 @@ import io
 import pytest
 
 from couplet.exports.router import EXPORT_LIMIT
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 
 
 def export_rows(client):

@@ -1,7 +1,7 @@
 import pytest
 
-from dev.memory_video_source import MemoryVideoSource
-from dev.sample_videos import create_video
+from dev.testing.memory_video_source import MemoryVideoSource
+from dev.testing.sample_videos import create_video
 from tests.sync_support import CONTEXT
 from tests.video_files import write_gray_ramp
 

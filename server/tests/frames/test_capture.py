@@ -4,8 +4,8 @@ from couplet.frames.decoding import read_frame
 from couplet.frames.files import get_frame_directory
 from couplet.frames.tasks import delete_unused_frames, sweep_frame_captures
 from couplet.providers.video_source import MediaLocation, VideoSourceError
-from dev.accounts import create_learner
-from tests.http_server import Reply, serve_http
+from dev.testing.accounts import create_learner
+from dev.testing.http_server import Reply, serve_http
 from tests.sync_support import (
     OTHER_CONTEXT_ID,
     build_deletion,

@@ -5,7 +5,7 @@ from PIL import ExifTags, Image
 
 from couplet.frames.files import count_uploaded_bytes
 from couplet.frames.images import MAX_UPLOAD_BYTES
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 from tests.sync_support import CONTEXT_ID, build_save, sync_changes
 from tests.video_files import build_image
 

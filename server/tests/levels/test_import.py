@@ -4,7 +4,7 @@ from typer.testing import CliRunner
 
 from couplet.cli import app
 from couplet.subtitles.models import Cue
-from dev.sample_videos import create_track, create_video
+from dev.testing.sample_videos import create_track, create_video
 
 SENTENCE = "Two foxes followed us home."
 

@@ -8,9 +8,9 @@ from couplet.explanations.service import model_pool
 from couplet.main import create_app
 from couplet.providers.language_model import LanguageModelUnavailableError
 from couplet.quotas.service import TRANSLATIONS, charge_quota
-from dev.accounts import create_learner
-from dev.language_model import DemoLanguageModel
 from dev.processes import wait_until
+from dev.stand_ins.language_model import DemoLanguageModel
+from dev.testing.accounts import create_learner
 from tests.lookup_support import (
     FakeLanguageModel,
     build_entry,

@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from couplet.quotas.service import TRANSLATIONS, charge_quota
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 from tests.lookup_support import build_entry, get_used_count, import_entries, select_words, store_track
 
 

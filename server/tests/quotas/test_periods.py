@@ -4,7 +4,7 @@ import pytest
 
 from couplet.errors import PaymentRequiredError
 from couplet.quotas.service import GRAMMAR, TRANSLATIONS, charge_quota, get_quotas
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 
 TOKYO_EVENING = datetime(2027, 1, 31, 14, 59, tzinfo=UTC)
 TOKYO_MIDNIGHT = datetime(2027, 1, 31, 15, 0, tzinfo=UTC)

@@ -7,8 +7,8 @@ from couplet.recommendations import service
 from couplet.subtitles.lemma_counts import pack_lemma_counts
 from couplet.subtitles.models import VideoVocabulary
 from couplet.vocabulary.models import KnownWord
-from dev.accounts import create_learner
-from dev.sample_videos import create_track, create_video
+from dev.testing.accounts import create_learner
+from dev.testing.sample_videos import create_track, create_video
 
 EASY_WORD = Token("casa", "casa", 0, 4, level="A1")
 HARD_WORD = replace(EASY_WORD, text="ábside", lemma="ábside", level="C2")

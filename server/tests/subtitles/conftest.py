@@ -1,6 +1,6 @@
 import pytest
 
-from dev.memory_video_source import MemoryVideoSource
+from dev.testing.memory_video_source import MemoryVideoSource
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from couplet.providers.video_source import VideoSourceError
 from couplet.subtitles.fetching import MAX_FETCH_ATTEMPTS, claim_fetches, import_captions
 from couplet.subtitles.tasks import sweep_caption_fetches
 from couplet.videos.models import Video
-from dev.sample_videos import create_video
+from dev.testing.sample_videos import create_video
 
 VIDEO_ID = "AbCdEf_hI-1"
 TRACKS_PATH = f"/videos/{VIDEO_ID}/tracks"

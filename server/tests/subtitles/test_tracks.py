@@ -6,7 +6,7 @@ from couplet.subtitles.captions import Caption, CaptionSet, PreparedCue
 from couplet.subtitles.ingestion import append_cues, finish_track, ingest_captions, prepare_cues
 from couplet.subtitles.models import Cue, SubtitleTrack
 from couplet.subtitles.schemas import VideoTracks
-from dev.sample_videos import create_track, create_video
+from dev.testing.sample_videos import create_track, create_video
 
 TRACKS_URL = "/videos/AbCdEf_hI-1/tracks?targetLang=es&nativeLang=en"
 

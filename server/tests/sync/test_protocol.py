@@ -6,7 +6,7 @@ from sqlalchemy import event, func, select
 
 from couplet.sync.changes import MODELS_BY_FIELD
 from couplet.sync.schemas import SyncResponse
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 from tests.sync_support import (
     CONTEXT_ID,
     OTHER_CONTEXT_ID,

@@ -1,7 +1,7 @@
 from couplet.database import Base
 from couplet.users.service import get_user_directory
 from couplet.users.tasks import delete_orphaned_files
-from dev.accounts import create_learner
+from dev.testing.accounts import create_learner
 
 
 def create_user_file(runtime, learner):

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.sample_videos import create_video
+from dev.testing.sample_videos import create_video
 
 
 def list_titles(client, **parameters):

@@ -3,10 +3,10 @@ import shutil
 import pytest
 
 from dev.demo.loader import VIDEO_DIRECTORY
-from dev.memory_video_source import MemoryVideoSource
-from dev.video_loading import load_local_videos
-from dev.video_routes import router
-from dev.video_source import LocalVideoSource
+from dev.demo.video_loading import load_local_videos
+from dev.stand_ins.video_routes import router
+from dev.stand_ins.video_source import LocalVideoSource
+from dev.testing.memory_video_source import MemoryVideoSource
 
 
 @pytest.fixture

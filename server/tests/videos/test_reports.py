@@ -3,8 +3,8 @@ from sqlalchemy import select
 
 from couplet.providers.video_source import VideoSourceError
 from couplet.videos.models import VideoReport
-from dev.memory_video_source import MemoryVideoSource
-from dev.sample_videos import create_video
+from dev.testing.memory_video_source import MemoryVideoSource
+from dev.testing.sample_videos import create_video
 
 
 @pytest.fixture

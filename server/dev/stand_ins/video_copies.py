@@ -7,7 +7,7 @@ from dataclasses import replace
 from fastapi import APIRouter
 
 from couplet.providers.video_source import VideoMetadata
-from dev.video_source import LocalVideo, LocalVideoSource
+from dev.stand_ins.video_source import LocalVideo, LocalVideoSource
 
 COPY_ID = re.compile(r"(?P<lang>[a-z]{2})(?P<number>\d{3})[0-9a-f]{6}")
 

@@ -7,7 +7,7 @@ from typing import Any
 import orjson
 
 from couplet.providers.video_source import CaptionListing, MediaLocation, VideoMetadata, VideoUnavailableError
-from dev.sample_videos import LINE_DURATION_MS
+from dev.testing.sample_videos import LINE_DURATION_MS
 
 
 class MemoryVideoSource:

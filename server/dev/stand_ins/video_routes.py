@@ -11,7 +11,7 @@ from PIL import Image
 from couplet.dependencies import CurrentRuntime
 from couplet.errors import NotFoundError
 from couplet.schemas import ApiModel
-from dev.video_source import THUMBNAIL_SUFFIXES, LocalVideo, LocalVideoSource
+from dev.stand_ins.video_source import THUMBNAIL_SUFFIXES, LocalVideo, LocalVideoSource
 
 STILL_SIZE = (640, 360)
 STILL_COLOR = "#1D1E22"

@@ -10,7 +10,7 @@ from couplet.runtime import Runtime
 from couplet.subtitles.fetching import import_captions
 from couplet.videos.models import TOPICS, Video
 from couplet.videos.service import store_metadata
-from dev.video_source import LocalVideo, LocalVideoSource
+from dev.stand_ins.video_source import LocalVideo, LocalVideoSource
 
 # Each analyzer takes seconds to load, so a worker ingests other tracks when a learner first opens them.
 PRELOADED_LANGS = ("es", "en")

@@ -8,7 +8,7 @@ import av
 import numpy as np
 
 from couplet.ai_tracks.audio import SAMPLE_RATE, SAMPLES_PER_MS
-from dev.transcription_server import Upload
+from dev.testing.transcription_server import Upload
 
 PERIOD_MS = 4000
 TONE_START_MS = 1000

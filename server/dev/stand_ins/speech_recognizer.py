@@ -8,7 +8,7 @@ from couplet.providers.speech_recognizer import (
     SpeechRecognizerUnavailableError,
 )
 from dev.demo.loader import load_scripts, load_transcript
-from dev.video_copies import get_original_id
+from dev.stand_ins.video_copies import get_original_id
 
 LATENCY_SECONDS = 1.5
 """Long enough for the app's progress state to be seen."""

@@ -1,0 +1,1 @@
+"""Sample data and loopback servers that tests and benchmarks share."""
