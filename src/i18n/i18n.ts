@@ -13,7 +13,7 @@ const bundledLocales: BackendModule = {
   type: 'backend',
   init: () => undefined,
   read: (lang, _namespace, callback) =>
-    callback(null, (isNativeLanguage(lang) && LOCALE_LOADERS[lang]?.()) || {}),
+    callback(null, isNativeLanguage(lang) ? LOCALE_LOADERS[lang]() : {}),
 };
 
 export const i18n = createInstance();

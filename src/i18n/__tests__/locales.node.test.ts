@@ -37,8 +37,8 @@ function listPlaceholders(key: string, message: string): string {
     .join();
 }
 
-describe.each(NATIVE_LANGUAGES.filter((lang) => lang in LOCALE_LOADERS))('%s', (lang) => {
-  const messages = flattenMessages(LOCALE_LOADERS[lang]?.() ?? {});
+describe.each(NATIVE_LANGUAGES)('%s', (lang) => {
+  const messages = flattenMessages(LOCALE_LOADERS[lang]());
 
   test('has exactly the English keys, with each plural form of the language', () => {
     expect(messages.map(([key]) => key).sort()).toEqual(listExpectedKeys(lang));
