@@ -31,14 +31,19 @@ type Props = {
   onLongPress?: (cue: Cue) => void;
 };
 
-type FollowingRowProps = Omit<ComponentProps<typeof TranscriptRow>, 'isCurrent'> & {
+type FollowingRowProps = Omit<
+  ComponentProps<typeof TranscriptRow>,
+  'isCurrent' | 'getHighlight'
+> & {
+  lang: Lesson['lang'];
   lines: LineController;
 };
 
-/** Each row subscribes by itself, so a change of line renders two rows and not the list. */
+/** Each row subscribes by itself, so a change of line or of vocabulary does not render the list. */
 function FollowingRow({ lines, ...rowProps }: FollowingRowProps) {
   const isCurrent = useLineState(lines, (state) => state.cueIndex === rowProps.cue.index);
-  return <TranscriptRow {...rowProps} isCurrent={isCurrent} />;
+  const { getHighlight } = useWordMarks(rowProps.lang);
+  return <TranscriptRow {...rowProps} isCurrent={isCurrent} getHighlight={getHighlight} />;
 }
 
 /** All lines of the video. It follows playback until the learner scrolls. */
@@ -46,7 +51,6 @@ export function Transcript({ lesson, lines, isNativeHidden, isShort, header, onL
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const { getHighlight } = useWordMarks(lesson.lang);
   const listRef = useRef<FlashListRef<Cue>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
@@ -105,7 +109,6 @@ export function Transcript({ lesson, lines, isNativeHidden, isShort, header, onL
             lang={lesson.lang}
             nativeText={isNativeHidden ? null : getNativeText(lesson, [cue])}
             nativeLang={lesson.nativeLang}
-            getHighlight={getHighlight}
             onPress={() => playLine(cue)}
             onLongPress={onLongPress && (() => onLongPress(cue))}
           />

@@ -5,7 +5,6 @@ import {
   type KnownWordsEdit,
   LEMMA_CATEGORIES,
   type LemmaSets,
-  recordTranslation,
   setKnownWords,
 } from '@/src/storage/lemmas';
 import type { LemmaKey } from '@/src/storage/records';
@@ -72,8 +71,6 @@ export async function refreshLemmaSets(
     );
   }
 }
-
-export const useRecordTranslation = () => useLearnerMutation(recordTranslation);
 
 /** Patches the cached sets before the write, so highlights do not wait for the database. */
 export function useSetKnownWords() {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import initSqlJs from 'sql.js';
 
 import { VIDEO_ID } from '@/dev/inMemoryApi/sampleTracks';
 import { renderScreen } from '@/dev/testing/renderScreen';
@@ -8,6 +9,9 @@ import type { Schemas } from '@/src/data/apiClient';
 import { PlayerScreen } from '../PlayerScreen';
 
 const LIST_LOAD_MS = 500;
+
+// Compiling SQLite takes real time, which a wait under fake timers does not allow for.
+beforeAll(() => initSqlJs());
 
 type Options = Parameters<typeof renderScreen>[1] & {
   tracks?: Partial<Schemas['VideoTracks']>;

@@ -12,7 +12,14 @@ import { loadSettings, updateSettings, useSettings } from '@/src/storage/setting
 import { deleteWord } from '@/src/storage/words';
 import { MINUTE_MS } from '@/src/utils/clock';
 
-import { useLearnerStore, useLemmaSets, useReviewSession, useSyncStatus, useWordList } from '..';
+import {
+  useLearnerStore,
+  useLemmaSets,
+  useReviewSession,
+  useSetKnownWords,
+  useSyncStatus,
+  useWordList,
+} from '..';
 
 // By default react-query notifies from a timer, which can fire after act has returned.
 notifyManager.setScheduler(queueMicrotask);
@@ -87,6 +94,19 @@ describe('queries', () => {
 
     await waitFor(() => expect([...getValue().known]).toEqual(['sol']));
     expect(getValue().saved).toBe(saved);
+  });
+
+  test('do not keep a word as known when its write fails', async () => {
+    const { store, getValue } = await renderLearnerHook(() => ({
+      known: useLemmaSets('es').known,
+      setKnown: useSetKnownWords().mutateAsync,
+    }));
+    jest.spyOn(store, 'write').mockRejectedValueOnce(new Error('The disk is full'));
+
+    const edit = { language: 'es', lemmas: ['sol'], isKnown: true } as const;
+    await act(() => expect(getValue().setKnown(edit)).rejects.toThrow('The disk is full'));
+
+    expect(getValue().known.size).toBe(0);
   });
 
   test('drop a deleted word from the saved and mature lemmas', async () => {
