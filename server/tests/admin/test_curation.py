@@ -5,7 +5,7 @@ from markupsafe import escape
 
 from couplet.subtitles.models import SubtitleTrack
 from couplet.videos.service import record_report
-from dev.sample_videos import create_track, create_video
+from dev.testing.sample_videos import create_track, create_video
 from tests.catalog_support import OTHER_VIDEO_ID, VIDEO_ID
 from tests.sync_support import build_save, sync_changes
 
@@ -211,3 +211,7 @@ def test_page_names_no_other_host(curator, video, path):
     page = curator.get_page(path, pk=VIDEO_ID).text
 
     assert set(re.findall(r"""(?:src=|href=|url\()['"]?(?:https?:)?//([\w.-]+)""", page)) == {"testserver"}
+
+
+def test_search_for_a_null_character_is_refused(curator):
+    assert curator.get_page("/imports/list", q="\0").status_code == 400

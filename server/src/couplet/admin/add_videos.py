@@ -26,6 +26,9 @@ class AddVideosPage(Page):
     route_name = "add_videos"
     template_name = "add_videos.html"
 
+    def is_active(self, request: Request) -> bool:
+        return request.url.path.startswith(request.url_for("admin:add_videos").path)
+
     @route("", methods=["GET", "POST"])
     async def index(self, request: Request) -> Response:
         if request.method != "POST":

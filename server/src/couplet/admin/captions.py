@@ -11,9 +11,10 @@ from couplet.admin.base_views import Page, read_uploaded_file
 from couplet.admin.labels import CAPTION_LANGUAGE_CHOICES, get_language_name
 from couplet.catalog.values import create_value_error
 from couplet.errors import InvalidInputError
-from couplet.explanations.languages import LANGUAGE_NAMES
-from couplet.subtitles.ingestion import prepare_cues, store_native_track
+from couplet.languages import LANGUAGE_NAMES
+from couplet.subtitles.ingestion import store_native_track
 from couplet.subtitles.parsing import parse_captions
+from couplet.subtitles.preparation import prepare_cues
 from couplet.threads import run_transaction
 from couplet.videos.links import VIDEO_ID
 from couplet.videos.models import Video

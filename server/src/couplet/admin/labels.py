@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from couplet.catalog.values import SHELVES
-from couplet.explanations.languages import LANGUAGE_NAMES
+from couplet.languages import LANGUAGE_NAMES
 from couplet.linguistics.languages import TARGET_LANGUAGES
 from couplet.videos.models import TOPICS
 

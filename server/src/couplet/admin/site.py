@@ -1,10 +1,11 @@
+from http import HTTPStatus
 from pathlib import Path
 
 from fastapi import FastAPI
 from starlette.middleware import Middleware
 from starlette.middleware.base import BaseHTTPMiddleware, RequestResponseEndpoint
 from starlette.requests import Request
-from starlette.responses import Response
+from starlette.responses import PlainTextResponse, Response
 from starlette_admin.contrib.sqla import Admin
 from starlette_admin.helpers import static_url
 
@@ -29,6 +30,13 @@ async def add_security_policy(request: Request, call_next: RequestResponseEndpoi
     return response
 
 
+async def reject_unstorable_query(request: Request, call_next: RequestResponseEndpoint) -> Response:
+    """starlette-admin passes query parameters to PostgreSQL, which cannot take U+0000."""
+    if "%00" in request.url.query:
+        return PlainTextResponse("The query string contains U+0000", HTTPStatus.BAD_REQUEST)
+    return await call_next(request)
+
+
 def mount_admin_site(app: FastAPI, runtime: Runtime) -> None:
     admin = Admin(
         runtime.create_session,
@@ -39,7 +47,10 @@ def mount_admin_site(app: FastAPI, runtime: Runtime) -> None:
         index_view=OverviewPage(runtime),
         auth_provider=CuratorAuthProvider(runtime),
         secret_key=runtime.settings.secret_key.get_secret_value(),
-        middlewares=[Middleware(BaseHTTPMiddleware, dispatch=add_security_policy)],
+        middlewares=[
+            Middleware(BaseHTTPMiddleware, dispatch=add_security_policy),
+            Middleware(BaseHTTPMiddleware, dispatch=reject_unstorable_query),
+        ],
     )
     for create_view in (
         ListedVideoView,

@@ -27,7 +27,8 @@ class TopicFilter(InFilter):
     label = "Includes any of"
 
     def apply(self, ctx: FilterApplyContext) -> ColumnElement[bool]:
-        return Video.topics.overlap(ctx.value)
+        condition: ColumnElement[bool] = Video.topics.overlap(ctx.value)
+        return condition
 
 
 async def count_reports(request: Request, video: Video) -> int | None:

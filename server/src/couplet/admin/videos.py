@@ -44,7 +44,7 @@ class VideoView(TableView):
     detail_template = "video_detail.html"
 
     def get_search_query(self, request: Request, term: str) -> ColumnElement[bool]:
-        text = term.replace("\0", "").strip()
+        text = term.strip()
         return Video.search_text.contains(fold_text(text), autoescape=True) | (Video.id == text)
 
     async def repr(self, obj: Video, request: Request) -> str:

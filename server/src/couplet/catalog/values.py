@@ -1,19 +1,18 @@
 """Parses the values that a curator types into a table or a form. Empty text means no value."""
 
 import re
+from contextlib import suppress
 from typing import get_args
 
 from couplet.errors import InvalidInputError
-from couplet.explanations.languages import LANGUAGE_NAMES
+from couplet.languages import LANGUAGE_NAMES, get_base_language
 from couplet.linguistics.languages import TARGET_LANGUAGES, TargetLanguage
 from couplet.linguistics.shelves import Shelf
-from couplet.videos.language_tags import get_base_language
 from couplet.videos.models import TOPICS, Topic
 
 SHELVES: tuple[Shelf, ...] = get_args(Shelf)
 MAX_DIFFICULTY = 100
 MAX_QUOTED_LENGTH = 60
-DIFFICULTY = re.compile(r"[0-9]{1,3}(?:[.,][0-9]{1,2})?")
 
 
 def create_value_error(name: str, text: str, expected_value: str) -> InvalidInputError:
@@ -50,6 +49,7 @@ def parse_difficulty(text: str) -> float | None:
     """Accept a decimal point or a decimal comma."""
     if not text:
         return None
-    if DIFFICULTY.fullmatch(text) and (difficulty := float(text.replace(",", "."))) <= MAX_DIFFICULTY:
-        return difficulty
-    raise create_value_error("Score", text, f"a number from 0 to {MAX_DIFFICULTY} with at most two decimals")
+    with suppress(ValueError):
+        if 0 <= (difficulty := float(text.replace(",", "."))) <= MAX_DIFFICULTY:
+            return difficulty
+    raise create_value_error("Score", text, f"a number from 0 to {MAX_DIFFICULTY}")

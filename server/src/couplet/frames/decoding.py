@@ -29,11 +29,11 @@ def decode_frame(container: InputContainer, timestamp_ms: int) -> VideoFrame | N
     """Seek to the preceding keyframe and decode from there, so that little of the stream is read."""
     timestamp_sec = timestamp_ms / 1000
     container.seek(timestamp_ms * av.time_base // 1000)
-    shown_frame = None
+    shown_frame, shown_time_sec = None, 0.0
     for frame in container.decode(video=0):
+        if frame.time is None:
+            continue
         if frame.time > timestamp_sec:
             return shown_frame or frame
-        shown_frame = frame
-    if shown_frame is None or timestamp_sec - shown_frame.time > MAX_LAST_FRAME_SECONDS:
-        return None
-    return shown_frame
+        shown_frame, shown_time_sec = frame, frame.time
+    return shown_frame if timestamp_sec - shown_time_sec <= MAX_LAST_FRAME_SECONDS else None
