@@ -15,7 +15,7 @@ export function SettingSlider({ label, range, value, onChange }: Props) {
   const { colors } = useTheme();
   return (
     <Slider
-      aria-label={label}
+      accessibilityLabel={label}
       aria-valuemin={range.min}
       aria-valuemax={range.max}
       aria-valuenow={value}

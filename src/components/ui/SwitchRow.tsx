@@ -18,7 +18,8 @@ export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: Props
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          // React Native passes `aria-label` to a native component untranslated, which ignores it.
+          accessibilityLabel={rowProps.label}
           value={value}
           disabled={disabled}
           onValueChange={onValueChange}

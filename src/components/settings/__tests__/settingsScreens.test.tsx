@@ -82,3 +82,13 @@ test('the subscription page shows the translations used today', async () => {
 
   expect(await screen.findByText('6 of 15')).toBeVisible();
 });
+
+// The library's label queries also match `aria-label`, which these native components ignore.
+test.each(['Review reminder', 'Desired retention'])(
+  'the native control "%s" has a name for screen readers',
+  async (label) => {
+    await renderScreen(ReviewSettingsScreen);
+
+    expect(screen.getByLabelText(label)).toHaveProp('accessibilityLabel', label);
+  },
+);
