@@ -29,6 +29,8 @@ export type LearnerStore = {
   read<Result>(action: (reader: SqlReader) => Promise<Result>): Promise<Result>;
   /** Runs `action` in a transaction and notifies the subscribers after the commit. */
   write<Result>(action: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Resolves when the calls that are queued now have finished. Never rejects. */
+  waitUntilIdle(): Promise<unknown>;
   subscribe(listener: (change: StoreChange) => void): () => void;
   /** Closes the connection after the queued calls. Later calls reject. */
   close(): Promise<void>;
@@ -117,6 +119,7 @@ async function createStore(
       listeners.forEach((listener) => listener(change));
       return result;
     },
+    waitUntilIdle: () => queueTail,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader, Screen } from '@/src/components/ui';
+import { LearnerContext } from '@/src/data/learner/learnerContext';
 import { reloadForLayoutDirection } from '@/src/i18n/layoutDirection';
 import type { NativeLanguage } from '@/src/utils/languages';
 
@@ -10,10 +12,14 @@ import { NativeLanguageList } from './NativeLanguageList';
 export function InterfaceLanguageScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Null during onboarding.
+  const learner = useContext(LearnerContext);
 
-  function finishSelection(lang: NativeLanguage) {
+  async function finishSelection(lang: NativeLanguage) {
     navigation.goBack();
-    void reloadForLayoutDirection(lang);
+    // The synced setting wins at the next start, so its queued write must commit before a reload.
+    await learner?.store.waitUntilIdle();
+    await reloadForLayoutDirection(lang);
   }
 
   return (
