@@ -27,7 +27,9 @@ export const expoAudioOutput: AudioOutput = {
       });
     } finally {
       player.pause();
+      // `remove` only unregisters the player; `release` frees its native decoder.
       player.remove();
+      player.release();
     }
   },
 
