@@ -37,7 +37,6 @@ export function MainNavigator() {
 
   return (
     <ThemedNavigationContainer linking={mainLinking}>
-      <BackgroundTasks />
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
@@ -71,6 +70,8 @@ export function MainNavigator() {
           <Stack.Screen name="SignIn" component={SignInAgainScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {/* After the navigator, whose effects must run before a launching reminder can navigate. */}
+      <BackgroundTasks />
     </ThemedNavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HttpError } from '@/dev/inMemoryApi';
 import { SIGN_IN_CODE } from '@/dev/inMemoryApi/account';
@@ -184,4 +184,32 @@ test('a failure at start shows the error screen, whose retry starts the app', as
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Discover' })).toBeVisible();
+});
+
+test('a catalog that arrives after a deletion is not stored', async () => {
+  const services = await createDeviceWithWord();
+  const releaseResponse = services.api.delayResponses('GET /discover');
+  await renderApp(services);
+  await confirmDeletion('DELETE');
+  await waitForSignOut(services);
+
+  releaseResponse();
+
+  await waitFor(() =>
+    expect(services.api.getRequests('POST /recommendations/known-shares')).not.toEqual([]),
+  );
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
+  expect(await AsyncStorage.getAllKeys()).toEqual(['settings']);
+});
+
+test('a reminder that launched the app opens Review', async () => {
+  const services = await createDeviceWithWord();
+  jest.spyOn(services.notifier, 'watchTaps').mockImplementationOnce((listener) => {
+    listener();
+    return () => {};
+  });
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('button', { name: 'Start review' })).toBeVisible();
 });

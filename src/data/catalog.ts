@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useEffect } from 'react';
 
 import { useServices } from '@/src/services/services';
-import { useUserId } from '@/src/services/session/sessionStore';
+import { useSession, useUserId } from '@/src/services/session/sessionStore';
 import { getLevelThreshold } from '@/src/storage/settingsSchema';
 import { useSettings } from '@/src/storage/settingsStore';
 import {
@@ -99,7 +99,8 @@ export function useCatalog(filter: CatalogFilter) {
     enabled: !cache.isPending,
     async queryFn({ client }) {
       const catalog = await fetchCatalog(api, level, filter);
-      if (!isFiltered(filter)) {
+      // A response that arrives after a deletion must not store the user's data again.
+      if (!isFiltered(filter) && useSession.getState().user?.id === userId) {
         client.setQueryData(cacheQueryKey, catalog);
         writeCachedCatalog(userId, level.lang, catalog).catch(reportError);
       }

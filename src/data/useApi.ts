@@ -22,8 +22,8 @@ export function useApi(timeoutMs?: number): ApiClient {
           return user?.id === userId ? token : null;
         },
         onUnauthorized: (error) => {
-          if (error.code === 'account_deleted') void endSession(services, { shouldWipeData: true });
-          else expireSession();
+          if (error.code !== 'account_deleted') return expireSession();
+          endSession(services, { shouldWipeData: true }).catch(services.reportError);
         },
       }),
     [services, userId, timeoutMs],

@@ -37,7 +37,9 @@ export const expoDeviceFiles: DeviceFiles = {
   async pickFile() {
     const [asset] = (await getDocumentAsync()).assets ?? [];
     if (asset === undefined) return null;
-    const file = new File(asset.uri);
+    // The picker leaves its copy in a directory that `deleteDownloads` does not cover.
+    const file = new File(getDownloadDirectory(), 'picked-file');
+    await new File(asset.uri).move(file, { overwrite: true });
     return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
   },
 };
