@@ -14,7 +14,7 @@ function useFirstReminderTime(): number | null | undefined {
   const { clock } = useServices();
   const isEnabled = useSettings((settings) => settings.isReminderEnabled);
   const timeOfDay = useSettings((settings) => settings.reminderTime);
-  const queue = useReviewQueue().data;
+  const queue = useReviewQueue({ isEnabled }).data;
   const now = useCurrentTime();
 
   if (!isEnabled) return null;
@@ -26,7 +26,7 @@ function useFirstReminderTime(): number | null | undefined {
 /** Keeps the scheduled reminders in step with the review queue, and opens Review on a tap. */
 export function useReminders(): void {
   const { t } = useTranslation();
-  const { clock, notifier } = useServices();
+  const { clock, notifier, reportError } = useServices();
   const navigation = useNavigation();
   const timeOfDay = useSettings((settings) => settings.reminderTime);
   const firstTime = useFirstReminderTime();
@@ -36,16 +36,19 @@ export function useReminders(): void {
   useEffect(() => {
     if (firstTime === undefined) return;
     const times = firstTime === null ? [] : listReminderTimes(clock, firstTime, timeOfDay);
-    void notifier.replaceReminders(times.map((time) => ({ time, title, body })));
-  }, [clock, notifier, firstTime, timeOfDay, title, body]);
+    notifier.replaceReminders(times.map((time) => ({ time, title, body }))).catch(reportError);
+  }, [clock, notifier, reportError, firstTime, timeOfDay, title, body]);
 
   useEffect(() => {
     if (!firstTime) return;
     // The permission can be withdrawn in the phone's settings.
-    void notifier.hasPermission().then(async (isPermitted) => {
-      if (!isPermitted) await updateSettings({ isReminderEnabled: false });
-    });
-  }, [notifier, firstTime]);
+    notifier
+      .hasPermission()
+      .then(async (isPermitted) => {
+        if (!isPermitted) await updateSettings({ isReminderEnabled: false });
+      })
+      .catch(reportError);
+  }, [notifier, reportError, firstTime]);
 
   useEffect(
     () =>

@@ -13,7 +13,7 @@ import { useIsOnline } from './useIsOnline';
 
 /** Downloads the frames and recordings of upcoming cards after each sync, one at a time. */
 export function useReviewMediaCache(): void {
-  const { apiBaseUrl, files } = useServices();
+  const { apiBaseUrl, files, reportError } = useServices();
   const store = useLearnerStore();
   const language = useSettings((settings) => settings.targetLang);
   const token = useSession((session) => session.token);
@@ -47,9 +47,9 @@ export function useReviewMediaCache(): void {
       }
     }
 
-    void cacheMedia();
+    cacheMedia().catch(reportError);
     return () => {
       isCancelled = true;
     };
-  }, [apiBaseUrl, files, store, language, token, isOnline, lastSyncedAt]);
+  }, [apiBaseUrl, files, reportError, store, language, token, isOnline, lastSyncedAt]);
 }

@@ -7,8 +7,8 @@ import { getReviewQueue, type ReviewQueue } from '@/src/storage/reviewQueue';
 import { useSettings } from '@/src/storage/settingsStore';
 import { type Clock, MINUTE_MS } from '@/src/utils/clock';
 
-import { useLearner } from './learnerContext';
-import { getLocalQueryOptions } from './queries';
+import { useLearner, useLearnerStore } from './learnerContext';
+import { getLocalQueryOptions, useScreenQueryOptions } from './queries';
 
 const MIN_REFETCH_INTERVAL_MS = 1000;
 
@@ -27,11 +27,12 @@ function getRefetchInterval(clock: Clock, queue: ReviewQueue | undefined): numbe
 }
 
 /** The queue of the target language under the learner's daily limits. */
-export function useReviewQueue() {
-  const { userId, store } = useLearner();
+export function useReviewQueue({ isEnabled = true } = {}) {
+  const store = useLearnerStore();
   const options = useQueueOptions();
   return useQuery({
-    ...getLocalQueryOptions(userId, ['reviewQueue', options], ['words', 'activity']),
+    ...useScreenQueryOptions(['reviewQueue', options], ['words', 'activity']),
+    enabled: isEnabled,
     queryFn: () =>
       store.read((reader) => getReviewQueue(reader, store.clock, options.language, options)),
     refetchInterval: ({ state }) => getRefetchInterval(store.clock, state.data),
@@ -105,10 +106,8 @@ export function useReviewSession() {
     card,
     /** The ratings of this session that have not been undone, oldest first. */
     logs,
-    isLoading: step.isPending,
     error: step.error,
     refetch: step.refetch,
-    isSaving: write.isPending,
     rate,
     undo,
   };

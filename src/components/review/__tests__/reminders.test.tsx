@@ -103,3 +103,13 @@ test('a tap on a reminder opens Review', async () => {
     params: { screen: 'Review' },
   });
 });
+
+test('a reminder that cannot be scheduled is reported', async () => {
+  const services = createTestServices();
+  const error = new Error('The alarm service is unavailable');
+  jest.spyOn(services.notifier, 'replaceReminders').mockRejectedValue(error);
+
+  await renderScreen(ReminderScreen, { services });
+
+  await waitFor(() => expect(services.reportError).toHaveBeenCalledWith(error));
+});
