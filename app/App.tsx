@@ -27,7 +27,6 @@ function SessionSwitch() {
     <QueryProvider key={userId}>
       <LearnerProvider
         userId={userId}
-        renderLoading={() => null}
         renderError={(error, retry) => <FailureScreen error={error} onRetry={retry} />}
       >
         <MainNavigator />

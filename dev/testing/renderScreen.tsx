@@ -65,7 +65,6 @@ export async function renderScreen(Screen: ScreenComponent, options: Options = {
       <QueryClientProvider client={queryClient}>
         <LearnerProvider
           userId={userId}
-          renderLoading={() => null}
           renderError={(error) => {
             throw error;
           }}

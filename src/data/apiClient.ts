@@ -4,7 +4,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import { ApiError } from './apiError';
 import type { components, paths } from './generated/api';
 
-export const DEFAULT_TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 20_000;
 
 export type Schemas = components['schemas'];
 export type ApiClient = Client<paths>;

@@ -16,7 +16,7 @@ function filterException({ type, value, mechanism, stacktrace }: Exception): Exc
 }
 
 /** Copies only the fields that cannot hold a word, a sentence, a search text or an email. */
-export function filterEvent(event: ErrorEvent): ErrorEvent {
+function filterEvent(event: ErrorEvent): ErrorEvent {
   const { event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta } =
     event;
   const contexts = Object.entries(event.contexts ?? {}).filter(([name]) =>

@@ -5,8 +5,8 @@ import { DEFAULT_LEVEL_THRESHOLDS, getLevelFramework, getLevelIndex } from '@/sr
 
 export const SUBTITLE_FONT_SIZE_RANGE = { min: 17, max: 31 };
 export const DESIRED_RETENTION_RANGE = { min: 0.7, max: 0.97 };
-export const NEW_CARDS_PER_DAY_RANGE = { min: 0, max: 200 };
-export const REVIEWS_PER_DAY_RANGE = { min: 1, max: 2000 };
+const NEW_CARDS_PER_DAY_RANGE = { min: 0, max: 200 };
+const REVIEWS_PER_DAY_RANGE = { min: 1, max: 2000 };
 
 export const HIGHLIGHT_CATEGORIES = ['saved', 'translated', 'level'] as const;
 export const HIGHLIGHT_STYLES = ['background', 'underline', 'bold'] as const;
@@ -52,7 +52,6 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type HighlightCategory = (typeof HIGHLIGHT_CATEGORIES)[number];
-export type HighlightStyle = Settings['highlightStyle'];
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 

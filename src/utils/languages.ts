@@ -10,6 +10,9 @@ export const NATIVE_LANGUAGES = [
   'th', 'ko', 'ja', 'zh-Hans', 'zh-Hant',
 ] as const;
 
+/** Languages whose subtitles can show a reading above each word. */
+export const READING_AID_LANGUAGES: readonly TargetLanguage[] = ['ja', 'ko', 'zh'];
+
 export type TargetLanguage = (typeof TARGET_LANGUAGES)[number];
 export type NativeLanguage = (typeof NATIVE_LANGUAGES)[number];
 export type Language = TargetLanguage | NativeLanguage;

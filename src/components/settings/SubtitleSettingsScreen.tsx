@@ -16,6 +16,7 @@ import {
 } from '@/src/storage/settingsSchema';
 import { updateSettings, useSettings } from '@/src/storage/settingsStore';
 import { radii, spacing } from '@/src/theme';
+import { READING_AID_LANGUAGES } from '@/src/utils/languages';
 import { formatLevel } from '@/src/utils/levels';
 
 import { HighlightRow } from './HighlightRow';
@@ -23,7 +24,6 @@ import { SettingSlider } from './SettingSlider';
 import { SubtitlePreview } from './SubtitlePreview';
 
 const LINE_ORDERS = ['targetFirst', 'nativeFirst'] as const;
-const READING_AID_LANGUAGES = ['ja', 'zh', 'ko'];
 
 /** In a shorter window, such as a phone in landscape, the preview scrolls with the controls. */
 const MIN_HEIGHT_FOR_PINNED_PREVIEW = 560;

@@ -10,7 +10,6 @@ import { type Learner, LearnerContext } from './learnerContext';
 
 type Props = {
   userId: string;
-  renderLoading: () => ReactNode;
   /** The database could not be opened or migrated. Its data is unchanged. */
   renderError: (error: unknown, retry: () => void) => ReactNode;
   children: ReactNode;
@@ -19,7 +18,7 @@ type Props = {
 type OpenResult = { learner: Learner } | { error: unknown };
 
 /** Opens the signed-in user's database, and syncs it while mounted. */
-export function LearnerProvider({ userId, renderLoading, renderError, children }: Props) {
+export function LearnerProvider({ userId, renderError, children }: Props) {
   const { learnerStorage, clock, reportError } = useServices();
   const api = useApi();
   const queryClient = useQueryClient();
@@ -38,7 +37,6 @@ export function LearnerProvider({ userId, renderLoading, renderError, children }
         setResult({ learner: connection.learner });
       },
       (error: unknown) => {
-        reportError(error);
         if (!isCancelled) setResult({ error });
       },
     );
@@ -51,7 +49,7 @@ export function LearnerProvider({ userId, renderLoading, renderError, children }
     };
   }, [learnerStorage, userId, clock, api, queryClient, reportError, retryCount]);
 
-  if (result === null) return renderLoading();
+  if (result === null) return null;
   if ('error' in result) return renderError(result.error, () => setRetryCount(retryCount + 1));
   return <LearnerContext value={result.learner}>{children}</LearnerContext>;
 }

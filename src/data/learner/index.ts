@@ -17,7 +17,7 @@ export type { StateFilter, WordDetail } from '@/src/storage/wordQueries';
 export type { NewContext } from '@/src/storage/words';
 
 export { useLearnerStore } from './learnerContext';
-export { useIsLemmaSaved, useLemmaSets, useRecordTranslation, useSetKnownWords } from './lemmas';
+export { useIsLemmaSaved, useLemmaSets, useSetKnownWords } from './lemmas';
 export { useDueForecast, useProgress } from './progress';
 export { useReviewQueue, useReviewSession } from './review';
 export { useSyncStatus } from './syncStatus';

@@ -10,11 +10,8 @@ import {
   type WordSearch,
 } from '@/src/storage/wordQueries';
 import {
-  addContextDetails,
   deleteWord,
   editMeaning,
-  editNote,
-  editSentence,
   getSavedContext,
   removeContext,
   saveContext,
@@ -59,7 +56,4 @@ export function useSavedContext(key: LemmaKey & TokenReference) {
 export const useSaveContext = () => useLearnerMutation(saveContext);
 export const useRemoveContext = () => useLearnerMutation(removeContext);
 export const useEditMeaning = () => useLearnerMutation(editMeaning);
-export const useEditSentence = () => useLearnerMutation(editSentence);
-export const useAddContextDetails = () => useLearnerMutation(addContextDetails);
-export const useEditNote = () => useLearnerMutation(editNote);
 export const useDeleteWord = () => useLearnerMutation(deleteWord);

@@ -10,7 +10,7 @@ import {
 } from '@/src/utils/clock';
 
 /** After this many reminders without the app being opened, they stop. */
-export const REMINDER_COUNT = 14;
+const REMINDER_COUNT = 14;
 
 type TimeOfDay = Settings['reminderTime'];
 
