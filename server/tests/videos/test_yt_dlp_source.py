@@ -1,16 +1,24 @@
 """Runs yt-dlp itself, with only its page extraction and its HTTP requests replaced."""
 
 import io
+import ssl
+import subprocess
 import traceback
+from types import SimpleNamespace
 
+import certifi
 import pytest
 from yt_dlp import YoutubeDL
 from yt_dlp.extractor.common import InfoExtractor
 from yt_dlp.utils import ExtractorError
 
+from couplet.ai_tracks.audio import read_audio_chunk
+from couplet.providers import video_source_yt_dlp
 from couplet.providers.video_source import CaptionListing, VideoSourceError, VideoUnavailableError
 from couplet.providers.video_source_yt_dlp import YtDlpVideoSource
 from couplet.videos.language_tags import select_caption_listing
+from dev.testing.http_server import Reply, serve_http
+from dev.testing.tone_audio import write_tone_audio
 
 VIDEO_ID = "AbCdEf_hI-1"
 BASE_URL = "https://media.invalid"
@@ -191,3 +199,54 @@ def test_a_signed_url_reaches_neither_the_error_nor_the_output(capfd):
     with pytest.raises(VideoSourceError) as raised:
         create_source(error=message, debug_message=message).fetch_metadata(VIDEO_ID)
     assert signature not in "".join([*traceback.format_exception(raised.value), *capfd.readouterr()])
+
+
+def test_a_stream_is_returned_only_when_youtube_makes_it_available(monkeypatch):
+    delays = []
+    monkeypatch.setattr(video_source_yt_dlp, "time", SimpleNamespace(time=lambda: 1000, sleep=delays.append))
+    create_source(formats=[AUDIO | {"available_at": 1005}]).locate_audio(VIDEO_ID)
+    assert delays == [5]
+
+
+@pytest.fixture
+def stream_server(tmp_path):
+    """Serve 20 s of audio over HTTPS in byte ranges, and break off the second response halfway."""
+    write_tone_audio(tmp_path / "audio.webm", 5, codec="libopus")
+    content = (tmp_path / "audio.webm").read_bytes()
+    options = "-x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1"
+    command = ["openssl", "req", *options.split(), "-keyout", "key.pem", "-out", "certificate.pem"]
+    subprocess.run(command, cwd=tmp_path, check=True, capture_output=True)
+    tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    tls_context.load_cert_chain(tmp_path / "certificate.pem", tmp_path / "key.pem")
+
+    def create_reply(request):
+        first, _, last = request.headers["Range"].removeprefix("bytes=").partition("-")
+        part = content[int(first) : int(last) + 1 if last else None]
+        headers = {
+            "Content-Range": f"bytes {first}-{int(first) + len(part) - 1}/{len(content)}",
+            "Content-Length": str(len(part)),
+            "Connection": "close",
+        }
+        return Reply(part[: len(part) // 2] if len(server.requests) == 2 else part, 206, headers)
+
+    with serve_http(create_reply, tls_context) as server:
+        yield server
+
+
+def read_served_audio(server):
+    audio_format = AUDIO | {"url": server.url, "downloader_options": {"http_chunk_size": 10_000}}
+    return read_audio_chunk(create_source(formats=[audio_format]).locate_audio(VIDEO_ID), 0, 30_000)
+
+
+def test_a_stream_is_read_over_https_in_ranges_despite_a_dropped_connection(
+    stream_server, tmp_path, monkeypatch
+):
+    monkeypatch.setattr(certifi, "where", lambda: str(tmp_path / "certificate.pem"))
+    assert read_served_audio(stream_server).duration_ms == pytest.approx(20_000, abs=100)
+    assert stream_server.requests[0].headers["Range"] == "bytes=0-9999"
+
+
+def test_a_stream_with_an_untrusted_certificate_is_not_read(stream_server):
+    with pytest.raises(VideoSourceError):
+        read_served_audio(stream_server)
+    assert stream_server.requests == []

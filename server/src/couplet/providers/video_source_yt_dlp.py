@@ -1,11 +1,13 @@
 """The production video source: YouTube, through yt-dlp."""
 
 import re
+import time
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import Any
 from urllib.parse import quote
 
+import certifi
 from yt_dlp import YoutubeDL
 from yt_dlp.networking import Request
 from yt_dlp.networking.impersonate import ImpersonateTarget
@@ -23,6 +25,7 @@ from couplet.providers.video_source import (
 from couplet.providers.video_source_metadata import Info, convert_info
 
 SOCKET_TIMEOUT_SECONDS = 15
+MAX_STREAM_DELAY_SECONDS = 60
 AUDIO_FORMAT = "bestaudio[protocol=https]/best[protocol=https]"
 VIDEO_FORMAT = "bestvideo*[height<=480][vcodec!^=av01][protocol=https]/worstvideo*[protocol=https]"
 CHANNEL_ID = re.compile(r"UC[0-9A-Za-z_-]{22}")
@@ -96,9 +99,10 @@ class YtDlpVideoSource:
 
     def locate_media(self, video_id: str, format_selector: str) -> MediaLocation:
         info = self.extract_info(build_watch_url(video_id), format=format_selector)
-        headers = "".join(f"{name}: {value}\r\n" for name, value in (info.get("http_headers") or {}).items())
-        options = {"headers": headers, "reconnect": "1", "rw_timeout": str(SOCKET_TIMEOUT_SECONDS * 10**6)}
-        return MediaLocation(info["url"], options)
+        # YouTube refuses a stream until the advertisement before it would have ended.
+        delay_seconds = (info.get("available_at") or 0) - time.time()
+        time.sleep(min(max(delay_seconds, 0), MAX_STREAM_DELAY_SECONDS))
+        return MediaLocation(info["url"], build_stream_options(info))
 
     def extract_info(self, url: str, **options: object) -> Info:
         with self.open_client(**options) as client:
@@ -114,6 +118,23 @@ class YtDlpVideoSource:
         except YoutubeDLError as error:
             # The original error is not chained, because its message can hold a signed URL.
             raise classify_error(str(error)) from None
+
+
+def build_stream_options(info: Info) -> dict[str, str]:
+    """Return the FFmpeg options that read the selected format as yt-dlp's own downloader would."""
+    options = {
+        "headers": "".join(
+            f"{name}: {value}\r\n" for name, value in (info.get("http_headers") or {}).items()
+        ),
+        "reconnect": "1",
+        "rw_timeout": str(SOCKET_TIMEOUT_SECONDS * 10**6),
+        # PyAV's wheel looks for root certificates at a path that only Red Hat systems have.
+        "ca_file": certifi.where(),
+    }
+    # YouTube throttles a request whose range is larger than this.
+    if chunk_size := (info.get("downloader_options") or {}).get("http_chunk_size"):
+        options["request_size"] = str(chunk_size)
+    return options
 
 
 def build_watch_url(video_id: str) -> str:
