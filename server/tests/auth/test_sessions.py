@@ -4,6 +4,7 @@ import jwt
 from sqlalchemy import select
 
 from couplet.auth.models import UserSession
+from couplet.auth.sessions import decode_token, extend_session
 from couplet.auth.tasks import delete_expired_credentials
 from dev.testing.accounts import create_learner
 
@@ -57,3 +58,12 @@ def test_cleanup_deletes_only_expired_sessions(runtime, session, learner, clock)
     delete_expired_credentials.function(runtime)
 
     assert session.scalars(select(UserSession.user_id)).all() == [current_learner.user.id]
+
+
+def test_renewal_that_races_a_sign_out_does_not_restore_the_session(client, runtime, session, learner):
+    client.delete("/auth/session")
+
+    token = extend_session(runtime, session, decode_token(runtime, learner.token))
+    session.commit()
+
+    assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).status_code == 401

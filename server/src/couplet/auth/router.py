@@ -7,7 +7,7 @@ from couplet.auth.codes import redeem_code, send_code
 from couplet.auth.dependencies import ClientAddress, CurrentClaims, CurrentUser
 from couplet.auth.models import UserSession
 from couplet.auth.schemas import CodeRequest, CodeVerification, SessionToken, SignIn
-from couplet.auth.sessions import issue_token, start_session
+from couplet.auth.sessions import extend_session, start_session
 from couplet.dependencies import CurrentRuntime, DatabaseSession
 from couplet.users.service import find_or_create_user, get_account
 
@@ -34,7 +34,7 @@ def verify_code(
 def renew_session(
     user: CurrentUser, claims: CurrentClaims, session: DatabaseSession, runtime: CurrentRuntime
 ) -> SessionToken:
-    token = issue_token(runtime, session, claims)
+    token = extend_session(runtime, session, claims)
     session.commit()
     return SessionToken(token=token)
 

@@ -1,11 +1,11 @@
 """Sessions and the JWTs that name them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from couplet.auth.models import UserSession
@@ -35,14 +35,22 @@ def load_signing_key(runtime: Runtime) -> jwt.Key:
 
 
 def start_session(runtime: Runtime, session: Session, user_id: UUID) -> str:
-    return issue_token(runtime, session, TokenClaims(user_id, uuid4()))
+    claims = TokenClaims(user_id, uuid4())
+    expires_at = runtime.get_now() + SESSION_LIFETIME
+    lock_user(session, user_id)
+    session.add(UserSession(id=claims.session_id, user_id=user_id, expires_at=expires_at))
+    return encode_token(runtime, claims, expires_at)
 
 
-def issue_token(runtime: Runtime, session: Session, claims: TokenClaims) -> str:
-    """Store the session with a full lifetime from now, and return a token for it."""
+def extend_session(runtime: Runtime, session: Session, claims: TokenClaims) -> str:
+    """Give the session a full lifetime from now, and return a token for it. A revoked one stays revoked."""
     expires_at = runtime.get_now() + SESSION_LIFETIME
     lock_user(session, claims.user_id)
-    session.merge(UserSession(id=claims.session_id, user_id=claims.user_id, expires_at=expires_at))
+    session.execute(update(UserSession).filter_by(id=claims.session_id).values(expires_at=expires_at))
+    return encode_token(runtime, claims, expires_at)
+
+
+def encode_token(runtime: Runtime, claims: TokenClaims, expires_at: datetime) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
     return jwt.encode(payload, load_signing_key(runtime), JWT_ALGORITHM)
 
