@@ -16,8 +16,10 @@ class RecordingHandler:
 
 
 @contextmanager
-def run_smtp_server():
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30)
+def run_smtp_server(**options):
+    controller = Controller(
+        RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30, **options
+    )
     controller.start()
     try:
         yield controller

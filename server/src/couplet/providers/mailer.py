@@ -49,6 +49,8 @@ class SmtpMailer:
         except aiosmtplib.SMTPRecipientsRefused:
             raise InvalidInputError("email_refused", "The SMTP server refused the recipient") from None
         except (aiosmtplib.SMTPException, OSError) as error:
+            if isinstance(error, aiosmtplib.SMTPNotSupported) and not recipient.isascii():
+                raise InvalidInputError("email_refused", "The SMTP server needs an ASCII address") from None
             # The error's text can quote the recipient, so only its class is logged.
             logger.warning("SMTP delivery failed: %s", type(error).__name__)
             raise ProviderUnavailableError("mail_unavailable", "The SMTP server is unavailable") from None
