@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from limits.errors import StorageError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from couplet.errors import CoupletError
@@ -45,10 +46,19 @@ def install_error_handlers(app: FastAPI) -> None:
         return response
 
     @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(StorageError)
     async def handle_storage_outage(request: Request, error: Exception) -> Response:
         logger.warning("Storage is unavailable: %s", error)
         return build_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE,
             ErrorResponse(code="service_unavailable", detail="PostgreSQL or Redis did not respond"),
+        )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        """Starlette raises the error again afterwards, so that the server logs its traceback."""
+        return build_error_response(
+            HTTPStatus.INTERNAL_SERVER_ERROR,
+            ErrorResponse(code="internal_server_error", detail="The request failed unexpectedly"),
         )

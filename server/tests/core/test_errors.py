@@ -1,4 +1,8 @@
+from unittest.mock import Mock
+
+import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from couplet.main import MAX_BODY_BYTES, create_app
 from couplet.runtime import create_runtime
@@ -33,3 +37,14 @@ def test_unreachable_broker_does_not_fail_the_caller(runtime, caplog):
     create_runtime(runtime.settings, runtime.providers).task_queue.enqueue(delete_user_files, "id")
 
     assert "Redis did not accept task" in caplog.text
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_code"),
+    [(KeyError(), "internal_server_error"), (PoolTimeoutError(), "service_unavailable")],
+)
+def test_server_failure_uses_the_error_shape(runtime, error, expected_code):
+    runtime.create_session = Mock(side_effect=error)
+    client = TestClient(create_app(runtime), raise_server_exceptions=False)
+
+    assert client.get("/health").json()["code"] == expected_code
