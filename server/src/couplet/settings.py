@@ -38,7 +38,6 @@ class Settings(BaseSettings):
     speech_recognition_timeout_seconds: PositiveFloat = 600
 
     job_lease_seconds: PositiveFloat = 60
-    job_sweep_interval_seconds: PositiveFloat = 15
     catalog_videos_per_minute: PositiveInt = 20
 
     max_requests_per_minute: PositiveInt = 1200

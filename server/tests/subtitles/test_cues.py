@@ -6,8 +6,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from couplet.subtitles.captions import Caption, CaptionSet, PreparedCue
-from couplet.subtitles.ingestion import prepare_cues
 from couplet.subtitles.parsing import parse_captions
+from couplet.subtitles.preparation import prepare_cues
 from couplet.subtitles.regrouping import MAX_CUE_WIDTH
 from couplet.subtitles.sentences import find_sentence_indexes
 

@@ -11,9 +11,8 @@ from sqlalchemy import exists, select, update
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import aliased
 
-from couplet.ai_tracks.service import ACTIVE_STATUSES
 from couplet.runtime import Runtime
-from couplet.subtitles.models import Cue, SubtitleTrack
+from couplet.subtitles.models import ACTIVE_STATUSES, Cue, SubtitleTrack
 
 RENEWALS_PER_LEASE = 3
 

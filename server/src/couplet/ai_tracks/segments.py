@@ -8,7 +8,7 @@ from itertools import pairwise
 from couplet.ai_tracks.audio import Audio
 from couplet.providers.speech_recognizer import RecognizedSegment, RecognizedWord
 from couplet.subtitles.captions import Caption
-from couplet.subtitles.text import get_separator
+from couplet.subtitles.text import extract_letters, get_separator
 
 MAX_LOOP_PERIOD = 3
 MIN_LOOP_REPETITIONS = 4
@@ -34,7 +34,7 @@ def convert_segments(segments: Sequence[RecognizedSegment], audio: Audio, lang: 
 
 def remove_loops(segments: Sequence[RecognizedSegment]) -> list[RecognizedSegment]:
     """Drop each run that repeats one to MAX_LOOP_PERIOD segments, and each segment that repeats itself."""
-    texts = [re.sub(r"\W+", "", segment.text.casefold()) for segment in segments]
+    texts = [extract_letters(segment.text) for segment in segments]
     looped_indexes = {
         index
         for index, text in enumerate(texts)

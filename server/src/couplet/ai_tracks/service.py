@@ -10,17 +10,16 @@ from sqlalchemy.orm import Session
 
 from couplet.billing.service import require_premium
 from couplet.errors import ConflictError, InvalidInputError, RateLimitError
+from couplet.languages import get_base_language
 from couplet.providers.video_source import VideoUnavailableError
 from couplet.runtime import Runtime
-from couplet.subtitles.models import MAX_JOB_ATTEMPTS, SubtitleTrack, TrackOrigin
+from couplet.subtitles.models import ACTIVE_STATUSES, MAX_JOB_ATTEMPTS, SubtitleTrack, TrackOrigin
 from couplet.subtitles.schemas import LanguagePair
 from couplet.subtitles.state import load_video_state
 from couplet.users.locking import lock_user
-from couplet.videos.language_tags import get_base_language
 from couplet.videos.models import Video
 from couplet.videos.service import get_video, lock_video
 
-ACTIVE_STATUSES = ("pending", "processing")
 MAX_DURATION_SECONDS = 90 * 60
 
 

@@ -12,8 +12,8 @@ from couplet.providers.speech_recognizer import SpeechChunk, SpeechRecognizerUna
 from couplet.providers.video_source import MediaLocation, VideoSourceError
 from couplet.runtime import Runtime
 from couplet.subtitles.captions import CaptionSet
-from couplet.subtitles.ingestion import prepare_cues
 from couplet.subtitles.models import SubtitleTrack
+from couplet.subtitles.preparation import prepare_cues
 from couplet.videos.service import get_video
 
 # The first chunk is short so that the first lines arrive soon.

@@ -8,12 +8,12 @@ from rich.console import Console
 from rich.progress import DownloadColumn, Progress
 
 from couplet.dictionary.importer import ImportOptions, ImportReport, import_dictionary
-from couplet.dictionary.keys import strip_script
 from couplet.dictionary.models import DictionarySource
 from couplet.dictionary.reading import read_lines
 from couplet.dictionary.sources import delete_sources, list_sources
 from couplet.dictionary.wiktextract import GLOSS_LANGUAGES
 from couplet.errors import InvalidInputError, NotFoundError
+from couplet.languages import get_base_language
 from couplet.linguistics.languages import TARGET_LANGUAGES
 
 ENGLISH_EDITION_URL = "https://kaikki.org/dictionary/raw-wiktextract-data.jsonl.gz"
@@ -72,7 +72,7 @@ def remove_source(context: typer.Context, name: str, gloss_lang: str = "en") -> 
 
 
 def parse_language(code: str, supported_codes: Collection[str]) -> str:
-    lang = strip_script(code).lower()
+    lang = get_base_language(code)
     if lang not in supported_codes:
         raise InvalidInputError("invalid_language", f"{code} is not one of {', '.join(supported_codes)}")
     return lang

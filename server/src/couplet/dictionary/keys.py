@@ -11,8 +11,3 @@ def build_key(text: str, lang: str) -> str:
 
 def normalize_reading(reading: str) -> str:
     return "".join(filter(str.isalpha, normalize_text(reading).lower()))
-
-
-def strip_script(lang: str) -> str:
-    """Return the language under which the glosses for the native language `lang` are stored."""
-    return lang.partition("-")[0]

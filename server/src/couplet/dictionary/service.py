@@ -5,7 +5,7 @@ from typing import cast
 
 from sqlalchemy.orm import Session
 
-from couplet.dictionary.keys import build_key, strip_script
+from couplet.dictionary.keys import build_key
 from couplet.dictionary.queries import Entry, EntryIndex, load_entries, load_translations
 from couplet.dictionary.ranking import (
     Candidate,
@@ -17,6 +17,7 @@ from couplet.dictionary.ranking import (
 )
 from couplet.dictionary.schemas import Definition, Expression, Recording, Sense
 from couplet.dictionary.terms import Term, TokenizedText, build_covering_terms
+from couplet.languages import get_base_language
 from couplet.linguistics.chinese_script import convert_chinese_script
 from couplet.linguistics.languages import NativeLanguage
 from couplet.linguistics.tokens import PartOfSpeech
@@ -31,7 +32,7 @@ def define_term(
 ) -> tuple[Definition, Expression | None]:
     """Return the definition of `term` and the longest dictionary expression in `cue` that covers it."""
     phrases = build_covering_terms(cue, term)
-    index = load_index(session, cue.lang, [term, *phrases], strip_script(native_lang))
+    index = load_index(session, cue.lang, [term, *phrases], get_base_language(native_lang))
     definition = build_definition(term, index, cue.lang, native_lang)
     for phrase in phrases:
         if any(index[key] for key in phrase.lemma_keys):
@@ -81,7 +82,7 @@ def build_definition(term: Term, index: EntryIndex, lang: str, native_lang: Nati
 
 
 def build_senses(term: Term, entries: Sequence[Entry], gloss_lang: str) -> list[Sense]:
-    stored_lang = strip_script(gloss_lang)
+    stored_lang = get_base_language(gloss_lang)
     senses: dict[str, Sense] = {}
     for entry, sense in rank_senses(term, [entry for entry in entries if entry.gloss_lang == stored_lang]):
         gloss = sense["gloss"]

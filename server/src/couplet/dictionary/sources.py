@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.orm import Session
 
-from couplet.dictionary.keys import strip_script
 from couplet.dictionary.models import DictionaryEntry, DictionarySource, DictionaryTranslation
+from couplet.languages import get_base_language
 
 
 def list_sources(session: Session) -> Sequence[DictionarySource]:
@@ -15,7 +15,7 @@ def list_sources(session: Session) -> Sequence[DictionarySource]:
 
 def has_dictionary(session: Session, lang: str, native_lang: str) -> bool:
     """Return whether a source explains the words of `lang` in `native_lang`, in English or in `lang`."""
-    is_readable = DictionarySource.gloss_lang.in_([strip_script(native_lang), "en", lang])
+    is_readable = DictionarySource.gloss_lang.in_([get_base_language(native_lang), "en", lang])
     return bool(session.scalar(select(exists().where(DictionarySource.lang == lang, is_readable))))
 
 

@@ -5,15 +5,16 @@ from collections.abc import Iterator
 
 from pydantic import BaseModel, Field
 
-from couplet.dictionary.keys import normalize_reading, strip_script
+from couplet.dictionary.keys import normalize_reading
 from couplet.dictionary.models import StoredSense
+from couplet.languages import get_base_language
 from couplet.linguistics.languages import NATIVE_LANGUAGES
 from couplet.providers.recording_source import is_wikimedia_url
 from couplet.schemas import StorableText
 
 MAX_WORD_LENGTH = 200
 MAX_SENSES_PER_ENTRY = 12
-GLOSS_LANGUAGES = tuple(dict.fromkeys(map(strip_script, NATIVE_LANGUAGES)))
+GLOSS_LANGUAGES = tuple(dict.fromkeys(map(get_base_language, NATIVE_LANGUAGES)))
 
 _POS_CODES = {
     "noun": "noun counter classifier",
@@ -63,7 +64,7 @@ class Translation(BaseModel):
 
     @property
     def lang(self) -> str:
-        code = strip_script(self.lang_code or self.code or "")
+        code = get_base_language(self.lang_code or self.code or "")
         return "zh" if code == "cmn" else code
 
 

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict
 
-from couplet.explanations.languages import LANGUAGE_NAMES
+from couplet.languages import LANGUAGE_NAMES
 
 
 def require_text(text: str) -> str:

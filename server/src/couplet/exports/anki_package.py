@@ -13,9 +13,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import genanki
 
-from couplet.explanations.languages import LANGUAGE_NAMES
 from couplet.exports.anki_notes import build_note
 from couplet.exports.words import ExportedWord
+from couplet.languages import LANGUAGE_NAMES
 from couplet.vocabulary.models import WordContext
 
 

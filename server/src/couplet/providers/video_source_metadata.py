@@ -4,6 +4,7 @@ from collections.abc import Iterator, Mapping
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from couplet.languages import get_base_language
 from couplet.providers.video_source import CaptionListing, VideoMetadata
 
 ORIGINAL_AUDIO_PREFERENCE = 10
@@ -21,14 +22,14 @@ def convert_info(info: Info, are_captions_withheld: bool) -> VideoMetadata:
         for item in audio_formats
         if item.get("language_preference") == ORIGINAL_AUDIO_PREFERENCE
     )
-    lang = remove_subtags(next(original_tags, info.get("language") or ""))
+    lang = get_base_language(next(original_tags, info.get("language") or ""))
     spoken_lang = None if lang in UNDETERMINED_LANGUAGES else lang
-    has_multiple_audio_languages = len({remove_subtags(item["language"]) for item in audio_formats}) > 1
+    has_multiple_audio_languages = len({get_base_language(item["language"]) for item in audio_formats}) > 1
     # A dubbed video has automatic captions for each dub, and they do not transcribe the original audio.
     automatic_listings = [
         listing
         for listing in list_captions(info.get("automatic_captions") or {}, is_automatic=True)
-        if not has_multiple_audio_languages or spoken_lang in {None, remove_subtags(listing.language_tag)}
+        if not has_multiple_audio_languages or spoken_lang in {None, get_base_language(listing.language_tag)}
     ]
     return VideoMetadata(
         id=info["id"],
@@ -46,10 +47,6 @@ def convert_info(info: Info, are_captions_withheld: bool) -> VideoMetadata:
         is_age_restricted=(info.get("age_limit") or 0) >= ADULT_AGE,
         has_multiple_audio_languages=has_multiple_audio_languages,
     )
-
-
-def remove_subtags(language_tag: str) -> str:
-    return language_tag.partition("-")[0].lower()
 
 
 def list_captions(tracks: Mapping[str, list[Info]], is_automatic: bool) -> Iterator[CaptionListing]:

@@ -6,8 +6,8 @@ import typer
 
 from couplet.linguistics.languages import TargetLanguage
 from couplet.linguistics.tokens import serialize_token
-from couplet.subtitles.ingestion import prepare_cues
 from couplet.subtitles.parsing import UnreadableCaptionsError, parse_captions
+from couplet.subtitles.preparation import prepare_cues
 from couplet.subtitles.sentences import find_sentence_indexes
 
 app = typer.Typer(no_args_is_help=True)

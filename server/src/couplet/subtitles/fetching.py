@@ -9,17 +9,20 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from couplet.errors import CoupletError, InvalidInputError
+from couplet.languages import get_base_language
 from couplet.providers.video_source import CaptionListing, VideoMetadata, VideoSourceError
 from couplet.runtime import Runtime
 from couplet.subtitles.captions import CaptionSet, PreparedCue
-from couplet.subtitles.ingestion import prepare_cues, score_video, store_native_track
+from couplet.subtitles.ingestion import score_video, store_native_track
 from couplet.subtitles.models import CaptionFetch, SubtitleTrack
 from couplet.subtitles.parsing import parse_captions
-from couplet.videos.language_tags import get_base_language, select_caption_listing
+from couplet.subtitles.preparation import prepare_cues
+from couplet.videos.language_tags import select_caption_listing
 from couplet.videos.refresh import refresh_video
 from couplet.videos.service import lock_video, may_have_captions
 
 MAX_FETCH_ATTEMPTS = 3
+SWEEP_INTERVAL = timedelta(seconds=15)
 FAILURE_RETENTION = timedelta(minutes=5)
 """For this long after a failure, only an explicit retry asks the source again."""
 
@@ -71,8 +74,7 @@ def request_fetches(runtime: Runtime, session: Session, video_id: str, langs: Co
     state = {
         "status": "pending",
         "attempt_count": 0,
-        "lease_expires_at": runtime.get_now()
-        + timedelta(seconds=runtime.settings.job_sweep_interval_seconds),
+        "lease_expires_at": runtime.get_now() + SWEEP_INTERVAL,
     }
     added_langs = session.scalars(
         insert(CaptionFetch)

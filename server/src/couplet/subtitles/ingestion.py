@@ -1,29 +1,21 @@
-"""The one pipeline from captions of any origin to a stored track. Nothing here commits."""
+"""Stores the cues of any origin as a track, and scores its video. Nothing here commits."""
 
 from collections.abc import Sequence
-from dataclasses import replace
-from typing import TypeGuard
 
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from couplet.levels.service import apply_level_lists
-from couplet.linguistics.analysis import analyze_text
-from couplet.linguistics.chinese_script import ChineseScript, convert_chinese_script
 from couplet.linguistics.difficulty import TokenizedCue, compute_difficulty
-from couplet.linguistics.languages import TARGET_LANGUAGES, TargetLanguage
 from couplet.linguistics.tokens import Token, deserialize_token, serialize_token
 from couplet.subtitles.captions import CaptionSet, PreparedCue
-from couplet.subtitles.cleaning import SOUND_LABEL, clean_captions
 from couplet.subtitles.lemma_counts import pack_lemma_counts
 from couplet.subtitles.models import Cue, SubtitleTrack, VideoVocabulary
 from couplet.subtitles.parsing import UnreadableCaptionsError
-from couplet.subtitles.regrouping import regroup_captions, split_long_captions
+from couplet.subtitles.preparation import is_target_language, prepare_cues
 from couplet.subtitles.selection import list_tracks, select_target_track
 from couplet.subtitles.sentences import find_sentence_indexes
 from couplet.videos.service import lock_video
-
-CHINESE_SCRIPTS: tuple[ChineseScript, ...] = ("zh-Hans", "zh-Hant")
 
 
 def ingest_captions(session: Session, video_id: str, lang: str, caption_set: CaptionSet) -> SubtitleTrack:
@@ -31,31 +23,6 @@ def ingest_captions(session: Session, video_id: str, lang: str, caption_set: Cap
     return store_native_track(
         session, video_id, lang, prepare_cues(caption_set, lang), caption_set.is_automatic
     )
-
-
-def prepare_cues(caption_set: CaptionSet, lang: str) -> list[PreparedCue]:
-    """Clean, regroup and, in a target language, tokenize captions. The first call loads an analyzer."""
-    captions = clean_captions(caption_set)
-    if lang in CHINESE_SCRIPTS:
-        captions = [replace(item, text=convert_chinese_script(item.text, lang)) for item in captions]
-    build_cues = regroup_captions if caption_set.is_automatic else split_long_captions
-    cues: list[PreparedCue] = []
-    for caption in build_cues(captions, lang):
-        # Words that share one start time would otherwise give a cue that is never shown.
-        start_ms = max(caption.start_ms, cues[-1].end_ms if cues else 0)
-        end_ms = max(caption.end_ms, start_ms + 1)
-        cues.append(PreparedCue(start_ms, end_ms, caption.text, find_tokens(caption.text, lang)))
-    return cues
-
-
-def is_target_language(lang: str) -> TypeGuard[TargetLanguage]:
-    return lang in TARGET_LANGUAGES
-
-
-def find_tokens(text: str, lang: str) -> list[Token]:
-    if not is_target_language(lang) or SOUND_LABEL.fullmatch(text):
-        return []
-    return analyze_text(text, lang)
 
 
 def store_native_track(

@@ -13,6 +13,7 @@ from couplet.videos.models import Video
 TrackOrigin = Literal["native", "ai_transcribed", "machine_translated"]
 TrackStatus = Literal["pending", "processing", "ready", "failed"]
 
+ACTIVE_STATUSES = ("pending", "processing")
 MAX_JOB_ATTEMPTS = 4
 
 

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Iterable
 
-from couplet.videos.language_tags import get_base_language
+from couplet.languages import get_base_language
 
 UNSPACED_LANGUAGES = {"ja", "zh", "th"}
 ATTACHED_PREFIX = re.compile(r"[,.;:!?…%)،؟]|['’-]\w")
@@ -23,10 +23,6 @@ def measure_width(text: str) -> int:
         else unicodedata.category(character) != "Mn"
         for character in text
     )
-
-
-def count_utf16_units(text: str) -> int:
-    return len(text.encode("utf-16-le")) // 2
 
 
 def get_separator(previous_text: str, next_text: str, lang: str) -> str:
@@ -50,3 +46,8 @@ def has_sentence_end(text: str) -> bool:
     """Return whether `text` ends with the punctuation that ends a sentence."""
     text = text.rstrip(CLOSING_MARKS)
     return text.endswith(SENTENCE_END_MARKS) and not ABBREVIATION.search(text)
+
+
+def extract_letters(text: str) -> str:
+    """Return `text` without case, spaces or punctuation, for comparing two spellings of one line."""
+    return re.sub(r"\W+", "", text.casefold())

@@ -2,16 +2,10 @@
 
 from collections.abc import Iterable
 
+from couplet.languages import get_base_language
 from couplet.providers.video_source import CaptionListing
 
-# YouTube still uses the withdrawn code for Indonesian.
-LANGUAGE_ALIASES = {"in": "id"}
 TRADITIONAL_CHINESE_SUBTAGS = {"hant", "tw", "hk", "mo"}
-
-
-def get_base_language(language_tag: str) -> str:
-    base_language = language_tag.replace("_", "-").partition("-")[0].lower()
-    return LANGUAGE_ALIASES.get(base_language, base_language)
 
 
 def is_traditional_chinese(language_tag: str) -> bool:

@@ -5,8 +5,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from couplet.errors import NotFoundError
+from couplet.languages import get_base_language
 from couplet.providers.video_source import UnavailableReason, VideoMetadata
-from couplet.videos.language_tags import get_base_language
 from couplet.videos.models import UNSCORED_SHELF, Video, VideoReport
 
 

@@ -1,4 +1,4 @@
-"""The English names by which prompts refer to languages."""
+"""The English names of languages, and the language of a tag such as `pt-BR` or `zh-Hant`."""
 
 LANGUAGE_NAMES = {
     "ar": "Arabic",
@@ -24,3 +24,10 @@ LANGUAGE_NAMES = {
     "zh-Hans": "Simplified Chinese",
     "zh-Hant": "Traditional Chinese",
 }
+# YouTube still uses the withdrawn code for Indonesian.
+LANGUAGE_ALIASES = {"in": "id"}
+
+
+def get_base_language(language_tag: str) -> str:
+    base_language = language_tag.replace("_", "-").partition("-")[0].lower()
+    return LANGUAGE_ALIASES.get(base_language, base_language)
