@@ -113,3 +113,12 @@ def test_a_framework_of_another_language_is_refused(import_list):
     assert import_list("fox,N5", framework="JLPT").exception.detail == (
         "--lang en is graded by CEFR, not by JLPT"
     )
+
+
+def test_an_import_updates_the_known_share_of_a_stored_video(client, session, import_list):
+    video_id = store_track(session, "home").video_id
+
+    import_list("home,C2")
+
+    body = {"lang": "en", "levelThreshold": "B1", "videoIds": [video_id]}
+    assert client.post("/recommendations/known-shares", json=body).json()["shares"] == {video_id: 0}

@@ -7,11 +7,13 @@ import typer
 
 from couplet.errors import InvalidInputError
 from couplet.levels.list_file import read_level_list
-from couplet.levels.service import list_track_ids, store_levels, update_track_levels
+from couplet.levels.service import list_track_videos, store_levels, update_track_levels
 from couplet.linguistics.frameworks import Framework, get_framework
 from couplet.linguistics.languages import TargetLanguage
 from couplet.linguistics.levels import index_level_list
 from couplet.runtime import Runtime
+from couplet.subtitles.ingestion import score_video
+from couplet.videos.models import Video
 
 MAX_FILE_BYTES = 20_000_000
 
@@ -42,7 +44,12 @@ def import_level_list(
         session.commit()
         # One transaction per track, so that no learner waits for the whole import.
         updated_track_count = 0
-        for track_id in list_track_ids(session, lang):
-            updated_track_count += update_track_levels(session, track_id, lang, levels)
+        for track_id, video_id in list_track_videos(session, lang).items():
+            # Every writer locks a video before its tracks.
+            video = session.get(Video, video_id, with_for_update={"key_share": True})
+            if video and update_track_levels(session, track_id, lang, levels):
+                # Known shares are computed from a copy of the tokens' levels.
+                score_video(session, video_id, lang)
+                updated_track_count += 1
             session.commit()
     typer.echo(f"Words imported: {len(entries)}. Subtitle tracks updated: {updated_track_count}.")

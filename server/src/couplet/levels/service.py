@@ -18,7 +18,7 @@ from couplet.subtitles.models import Cue, SubtitleTrack
 
 def store_levels(session: Session, lang: TargetLanguage, levels: Mapping[str, str]) -> None:
     """Store `levels` by lemma key, replacing the level that an earlier list gave a lemma."""
-    # Waits for the ingestions that read the earlier lists, so that `list_track_ids` finds their tracks.
+    # Waits for the ingestions that read the earlier lists, so that `list_track_videos` finds their tracks.
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"levels:{lang}"))))
     statement = insert(LevelListEntry)
     session.execute(
@@ -47,8 +47,10 @@ def apply_level_lists(
     return [[_apply_level(token, lang, levels) for token in tokens] for tokens in token_lists]
 
 
-def list_track_ids(session: Session, lang: TargetLanguage) -> Sequence[UUID]:
-    return session.scalars(select(SubtitleTrack.id).where(SubtitleTrack.lang == lang)).all()
+def list_track_videos(session: Session, lang: TargetLanguage) -> dict[UUID, str]:
+    """Return the video id of each track in `lang`, by track id."""
+    rows = session.execute(select(SubtitleTrack.id, SubtitleTrack.video_id).filter_by(lang=lang))
+    return {row.id: row.video_id for row in rows}
 
 
 def update_track_levels(
