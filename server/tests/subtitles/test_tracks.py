@@ -1,10 +1,11 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from couplet.errors import InvalidInputError
 from couplet.subtitles.captions import Caption, CaptionSet, PreparedCue
-from couplet.subtitles.ingestion import append_cues, finish_track, ingest_captions, prepare_cues
+from couplet.subtitles.ingestion import append_cues, finish_track, ingest_captions
 from couplet.subtitles.models import Cue, SubtitleTrack
+from couplet.subtitles.preparation import prepare_cues
 from couplet.subtitles.schemas import VideoTracks
 from dev.testing.sample_videos import create_track, create_video
 
@@ -149,3 +150,25 @@ def test_captions_without_text_are_refused_and_replace_nothing(session, video):
     with pytest.raises(InvalidInputError, match="no caption with text"):
         create_track(session, video, [" "])
     assert session.scalars(select(Cue.text)).all() == ["Hola."]
+
+
+def test_a_failed_translation_of_another_track_is_not_reported(session, video, get_tracks):
+    ingest_captions(session, video.id, "es", build_automatic_captions("ola"))
+    transcription = start_transcription(session, video, "Hola.")
+    add_translation(session, transcription, "Hello.")
+    session.execute(update(SubtitleTrack).where(SubtitleTrack.origin != "native").values(status="failed"))
+    assert get_tracks().json()["translation"] is None
+
+
+def test_the_translation_of_automatic_captions_stays_until_a_newer_one_is_ready(session, video, get_tracks):
+    automatic_track = ingest_captions(session, video.id, "es", build_automatic_captions("ola"))
+    add_translation(session, automatic_track, "wave")
+    finish_track(session, start_transcription(session, video, "Hola."))
+    assert get_tracks().json()["native"]["cues"][0]["text"] == "wave"
+
+
+def test_replaced_captions_do_not_become_the_native_line_in_one_language(session, video, client):
+    ingest_captions(session, video.id, "es", build_automatic_captions("ola"))
+    finish_track(session, start_transcription(session, video, "Hola."))
+    session.commit()
+    assert client.get(f"/videos/{video.id}/tracks?targetLang=es&nativeLang=es").json()["native"] is None

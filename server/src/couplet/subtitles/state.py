@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from couplet.subtitles.models import CaptionFetch, SubtitleTrack
+from couplet.subtitles.models import ACTIVE_STATUSES, CaptionFetch, SubtitleTrack
 from couplet.subtitles.schemas import CaptionState, LanguagePair
 from couplet.subtitles.selection import list_tracks, select_native_track, select_target_track
 from couplet.videos.models import Video
@@ -26,6 +26,8 @@ class VideoState:
 
     @property
     def native_track(self) -> SubtitleTrack | None:
+        if self.is_monolingual:
+            return None
         return select_native_track(self.tracks, self.languages.native_lang, self.target_track)
 
     @property
@@ -35,14 +37,17 @@ class VideoState:
 
     @property
     def translation(self) -> SubtitleTrack | None:
-        """The translation of the target track, or else that of an unfinished transcription."""
+        """The translation of the target track, or else the running one of a transcription."""
         translations = {
             track.source_track_id: track
             for track in self.tracks
             if track.origin == "machine_translated" and track.lang == self.languages.native_lang
         }
-        sources = [source for source in (self.target_track, self.transcription) if source]
-        return next((translations[source.id] for source in sources if source.id in translations), None)
+        if self.target_track and self.target_track.id in translations:
+            return translations[self.target_track.id]
+        # A failure of that job says nothing about the target track, which can still be translated.
+        upcoming = translations.get(self.transcription.id) if self.transcription else None
+        return upcoming if upcoming and upcoming.status in ACTIVE_STATUSES else None
 
     def list_missing_langs(self) -> set[str]:
         """Return the languages of the pair that have no finished track."""
