@@ -1,6 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
+from sqlalchemy.exc import OperationalError
 from starlette.websockets import WebSocketDisconnect
 
 from dev.testing.accounts import create_learner
@@ -86,3 +89,14 @@ def test_websocket_refuses_an_invalid_token(jobs, client):
             websocket.receive_json()
 
     assert disconnect.value.code == 1008
+
+
+def test_websocket_asks_for_a_retry_while_the_database_is_down(client, learner, runtime, monkeypatch):
+    monkeypatch.setattr(runtime, "create_session", Mock(side_effect=OperationalError("", {}, OSError())))
+
+    with client.websocket_connect(f"/tracks/{uuid4()}/updates") as websocket:
+        websocket.send_json({"token": learner.token})
+        with pytest.raises(WebSocketDisconnect) as disconnect:
+            websocket.receive_json()
+
+    assert disconnect.value.code == 1013

@@ -1,19 +1,20 @@
 """Translates a batch of cues so that each translation stays with its own cue."""
 
-import re
 from collections.abc import Sequence
 from typing import Any
 
 from pydantic import BaseModel, ConfigDict, Field, create_model
 
-from couplet.explanations.languages import LANGUAGE_NAMES
+from couplet.languages import LANGUAGE_NAMES
 from couplet.providers.language_model import InvalidModelResponseError, LanguageModel, Prompt
 from couplet.subtitles.models import Cue
+from couplet.subtitles.text import extract_letters, measure_width
 
 CONTEXT_CUE_COUNT = 3
 TIMEOUT_SECONDS = 180
-TOKENS_PER_CHARACTER = 3
-TOKENS_PER_CUE = 30
+# The echo and the translation. A Chinese character carries more than a letter, and counts as two.
+TOKENS_PER_LETTER = 3
+TOKENS_PER_CUE = 50
 
 INSTRUCTIONS = """\
 You translate video subtitles from {source_language} into {native_language} for a language learner.
@@ -71,7 +72,9 @@ class BatchTranslator:
                 "lines": lines,
                 "after": [cue.text for cue in self.cues[end : end + CONTEXT_CUE_COUNT]],
             },
-            max_tokens=sum(TOKENS_PER_CUE + TOKENS_PER_CHARACTER * len(text) for text in lines.values()),
+            max_tokens=sum(
+                TOKENS_PER_CUE + TOKENS_PER_LETTER * measure_width(text) for text in lines.values()
+            ),
         )
         fields: dict[str, Any] = dict.fromkeys(lines, (TranslatedLine, ...))
         response_type = create_model("Translations", __config__=ConfigDict(extra="forbid"), **fields)
@@ -82,7 +85,3 @@ class BatchTranslator:
             if extract_letters(response[key].source) != extract_letters(text):
                 raise InvalidModelResponseError(f"The echoed source of {key} differs from the subtitle")
         return [" ".join(response[key].translation.replace("\0", "").split()) for key in lines]
-
-
-def extract_letters(text: str) -> str:
-    return re.sub(r"\W+", "", text.casefold())

@@ -7,13 +7,13 @@ from uuid import UUID
 from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
-from couplet.ai_tracks.service import ACTIVE_STATUSES
 from couplet.auth.schemas import SessionToken
 from couplet.auth.sessions import decode_token, load_session_user
 from couplet.errors import CoupletError, NotFoundError
 from couplet.runtime import Runtime
-from couplet.subtitles.models import SubtitleTrack
+from couplet.subtitles.models import ACTIVE_STATUSES, SubtitleTrack
 from couplet.subtitles.schemas import TrackSummary
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -36,6 +36,8 @@ async def send_job_updates(websocket: WebSocket, runtime: Runtime, track_id: UUI
             await send_changes(websocket, runtime, track_id)
         except (CoupletError, TimeoutError, ValidationError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        except OperationalError:
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def send_changes(websocket: WebSocket, runtime: Runtime, track_id: UUID) -> None:
