@@ -41,7 +41,7 @@ export function MeaningCard({ label, meaning, note, isChosen = false, onChoose }
     isExpanded ? { minHeight: height } : { height },
   ];
   const heading = (
-    <AppText variant="caption" weight={600} color="accentText">
+    <AppText variant="caption" weight={600} color="accentText" numberOfLines={1}>
       {label}
     </AppText>
   );

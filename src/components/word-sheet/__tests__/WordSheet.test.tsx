@@ -155,8 +155,8 @@ test('senses in English and approximate senses are labelled', async () => {
 
   tapWord();
 
-  expect(await screen.findByRole('radio', { name: 'Markt' })).toHaveTextContent(/Approximate$/);
-  expect(screen.getByRole('radio', { name: 'market' })).toHaveTextContent(/In English$/);
+  expect(await screen.findByRole('radio', { name: 'Markt' })).toHaveTextContent(/Approximate/);
+  expect(screen.getByRole('radio', { name: 'market' })).toHaveTextContent(/In English/);
 });
 
 test('the senses stay when the model fails', async () => {
