@@ -6,6 +6,16 @@ import { createApiClient } from '@/src/data/apiClient';
 
 import { reportError, startCrashReports } from '../crashReports';
 
+// The SDK starts a five-second cleanup interval on import, which would keep Jest from exiting.
+jest.mock('@sentry/react-native', () => {
+  const timers = jest.requireActual<typeof import('node:timers')>('node:timers');
+  globalThis.setInterval = Object.assign(
+    (callback: () => void, delayMs?: number) => timers.setInterval(callback, delayMs).unref(),
+    setInterval,
+  );
+  return jest.requireActual('@sentry/react-native');
+});
+
 const DSN = 'https://public@sentry.test/1';
 const WORD = 'madrugar';
 const SENTENCE = 'Mañana toca madrugar otra vez';
