@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { Activity, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Card, ErrorState, Skeleton, SkeletonGroup, StateView } from '@/src/components/ui';
 import { useWordList, type WordDetail } from '@/src/data/learner';
@@ -32,7 +32,8 @@ type Props = { query: Parameters<typeof useWordList>[0]; onClearFilters: () => v
 
 export function WordList({ query, onClearFilters }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // A browser measures the rows of a hidden screen as empty, and the list would mount all of them.
+  const isSuspended = !useIsFocused() && Platform.OS === 'web';
   const formatDue = useFormatDue();
   const {
     data: words,
@@ -49,8 +50,7 @@ export function WordList({ query, onClearFilters }: Props) {
   }, [query.language, query.search, query.state]);
 
   function loadNextPage() {
-    // A hidden list can measure its rows as empty, and would then load every page.
-    if (navigation.isFocused() && hasNextPage && !isFetchingNextPage) void fetchNextPage();
+    if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
   }
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -63,35 +63,37 @@ export function WordList({ query, onClearFilters }: Props) {
   }
 
   return (
-    <FlashList
-      ref={list}
-      testID="word-list"
-      data={words}
-      keyExtractor={(word) => word.id}
-      renderItem={({ item, index }) => (
-        <WordRow
-          word={item}
-          dueLabel={formatDue(item.card)}
-          isFirst={index === 0}
-          isLast={index === words.length - 1}
-        />
-      )}
-      ListEmptyComponent={
-        <StateView
-          icon="search-outline"
-          title={t('words.noMatches.title')}
-          message={t('words.noMatches.message')}
-          action={{ label: t('words.noMatches.action'), onPress: onClearFilters }}
-        />
-      }
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      // A newly saved word goes to the top, where it must not be scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <Activity mode={isSuspended ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={list}
+        testID="word-list"
+        data={words}
+        keyExtractor={(word) => word.id}
+        renderItem={({ item, index }) => (
+          <WordRow
+            word={item}
+            dueLabel={formatDue(item.card)}
+            isFirst={index === 0}
+            isLast={index === words.length - 1}
+          />
+        )}
+        ListEmptyComponent={
+          <StateView
+            icon="search-outline"
+            title={t('words.noMatches.title')}
+            message={t('words.noMatches.message')}
+            action={{ label: t('words.noMatches.action'), onPress: onClearFilters }}
+          />
+        }
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        // A newly saved word goes to the top, where it must not be scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </Activity>
   );
 }
 
