@@ -8,13 +8,12 @@ import { AppText, Divider, ListRow, SegmentedControl } from '@/src/components/ui
 import { LISTENING_MODES, READING_AID_MODES } from '@/src/storage/settingsSchema';
 import { updateSettings, useSettings } from '@/src/storage/settingsStore';
 import { spacing } from '@/src/theme';
+import { READING_AID_LANGUAGES } from '@/src/utils/languages';
 
 import { useKnownShareText } from './KnownShareRow';
 import type { Lesson } from './lesson';
 import { PlayerSheet, type SheetProps } from './PlayerSheet';
 import { TimingRow } from './TimingRow';
-
-const READING_AID_LANGUAGES = ['ja', 'ko', 'zh'];
 
 type Props = SheetProps & {
   lesson: Lesson;

@@ -47,7 +47,9 @@ export function Scrubber({ player, durationMs, onSeek }: Props) {
     <View style={styles.scrubber}>
       <TimeLabel timeMs={(drag?.valueSec ?? positionSec) * 1000} />
       <Slider
-        aria-label={t('player.controls.position')}
+        // A native component reads the `accessibility` props, and a browser the `aria` ones.
+        accessibilityLabel={t('player.controls.position')}
+        accessibilityValue={{ text: formatTimestamp(positionSec * 1000) }}
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={positionSec}

@@ -41,5 +41,5 @@ export function ToolButton({
 const styles = StyleSheet.create({
   button: { flex: 1, maxWidth: 88, alignItems: 'center', justifyContent: 'center' },
   symbol: { height: 26, justifyContent: 'center' },
-  label: { maxWidth: '100%', fontSize: 10, letterSpacing: -0.1 },
+  label: { maxWidth: '100%', fontSize: 9.5, letterSpacing: -0.2 },
 });

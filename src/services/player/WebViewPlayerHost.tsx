@@ -35,7 +35,7 @@ export function WebViewPlayerHost({
   return (
     <WebView
       ref={webViewRef}
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ html, baseUrl: origin }}
       // With a narrower list, the WebView itself would open any other URL scheme.
       originWhitelist={['*']}
