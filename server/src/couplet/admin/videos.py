@@ -1,6 +1,7 @@
 """The tables of listed and of flagged videos."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
+from functools import partial
 from http import HTTPStatus
 from typing import Any
 
@@ -38,6 +39,16 @@ DISMISS_OPTIONS: dict[str, Any] = {
 EDITABLE_FIELDS = ("difficulty_override", "shelf_override", "topics")
 
 
+async def change_videos(
+    request: Request, videos: Sequence[Video], change: Callable[[Session, str], None]
+) -> None:
+    def change_all(session: Session) -> None:
+        for video in videos:
+            change(session, video.id)
+
+    await run_in_session(request, change_all)
+
+
 class VideoView(TableView):
     model_class = Video
     display_name = "Video"
@@ -60,11 +71,7 @@ class VideoView(TableView):
         return self.redirect_to_list(request)
 
     async def remove_videos(self, request: Request, videos: Sequence[Video]) -> None:
-        def remove_all(session: Session) -> None:
-            for video in videos:
-                remove_video(session, video.id, self.runtime.get_now())
-
-        await run_in_session(request, remove_all)
+        await change_videos(request, videos, partial(remove_video, now=self.runtime.get_now()))
         flash(request, f"Videos removed from Discover: {len(videos)}.", "success")
 
     def redirect_to_list(self, request: Request) -> Response:
@@ -136,9 +143,5 @@ class FlaggedVideoView(VideoView):
         return self.redirect_to_list(request)
 
     async def dismiss_flags(self, request: Request, videos: Sequence[Video]) -> None:
-        def dismiss_all(session: Session) -> None:
-            for video in videos:
-                dismiss_flag(session, video.id)
-
-        await run_in_session(request, dismiss_all)
+        await change_videos(request, videos, dismiss_flag)
         flash(request, f"Flags dismissed: {len(videos)}.", "success")
