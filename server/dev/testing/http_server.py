@@ -28,6 +28,7 @@ class Reply:
 @dataclass
 class LoopbackServer:
     url: str
+    port: int
     requests: list[Request]
 
 
@@ -62,7 +63,9 @@ def serve_http(
         Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
         try:
             yield LoopbackServer(
-                f"http{'s' if tls_context else ''}://127.0.0.1:{server.server_port}", requests
+                f"http{'s' if tls_context else ''}://127.0.0.1:{server.server_port}",
+                server.server_port,
+                requests,
             )
         finally:
             server.shutdown()

@@ -37,7 +37,7 @@ def commons(runtime):
 
     with serve_http(create_reply) as server:
         server.audio_reply = Reply(AUDIO, headers=AUDIO_HEADERS)
-        transport = LoopbackTransport(server.server_port)
+        transport = LoopbackTransport(server.port)
         runtime.providers.recording_source = HttpRecordingSource(runtime.settings, transport)
         yield server
 
