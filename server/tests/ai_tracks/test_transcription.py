@@ -3,6 +3,7 @@ import pytest
 from couplet.ai_tracks.leases import claim_job
 from couplet.ai_tracks.runner import MAX_STEP_ATTEMPTS, run_step
 from couplet.ai_tracks.tasks import advance_jobs
+from couplet.subtitles.models import SubtitleTrack
 from dev.testing.tone_audio import PERIOD_MS, TONE_START_MS, get_tone_text, recognize_tones
 
 TONE_COUNT = 12
@@ -143,3 +144,14 @@ def test_truncated_audio_is_not_stored_as_a_finished_track(jobs, runtime):
     jobs.run_all()
 
     assert jobs.get_tracks(video_id)["transcription"]["status"] == "processing"
+
+
+def test_failed_transcription_in_the_native_language_does_not_replace_the_translation(jobs, model, session):
+    video_id = jobs.add_tone_video(2)
+    session.add(SubtitleTrack(video_id=video_id, lang="en", origin="ai_transcribed", status="failed"))
+    session.commit()
+
+    jobs.request(video_id)
+    jobs.run_all()
+
+    assert jobs.get_tracks(video_id)["native"]["origin"] == "machine_translated"

@@ -87,7 +87,7 @@ def check_duration(duration_seconds: int) -> None:
 
 def needs_translation(session: Session, video_id: str, languages: LanguagePair) -> bool:
     native = load_video_state(session, video_id, languages).native_track
-    has_native_captions = native is not None and native.origin != "machine_translated"
+    has_native_captions = native and native.status == "ready" and native.origin != "machine_translated"
     return not has_native_captions and get_base_language(languages.native_lang) != languages.target_lang
 
 
