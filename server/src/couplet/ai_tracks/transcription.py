@@ -1,32 +1,22 @@
 """One step of AI subtitles: transcribes the next chunk of audio."""
 
-import time
-from collections.abc import Callable
-from functools import lru_cache
-
 from couplet.ai_tracks.audio import read_audio_chunk
 from couplet.ai_tracks.segments import convert_segments
 from couplet.ai_tracks.service import check_duration
 from couplet.ai_tracks.steps import StepResult
 from couplet.providers.speech_recognizer import SpeechChunk, SpeechRecognizerUnavailableError
-from couplet.providers.video_source import MediaLocation, VideoSourceError
+from couplet.providers.video_source import VideoSourceError
 from couplet.runtime import Runtime
 from couplet.subtitles.captions import CaptionSet
 from couplet.subtitles.models import SubtitleTrack
 from couplet.subtitles.preparation import prepare_cues
+from couplet.videos.media_locations import use_media_location
 from couplet.videos.service import get_video
 
 # The first chunk is short so that the first lines arrive soon.
 FIRST_CHUNK_MS = 30_000
 CHUNK_MS = 120_000
-LOCATION_LIFETIME_SECONDS = 3600
 TRUNCATION_TOLERANCE_MS = 30_000
-
-
-@lru_cache(maxsize=64)
-def locate_audio(locate: Callable[[str], MediaLocation], video_id: str, period_index: int) -> MediaLocation:
-    """Ask the source once per video and `period_index`, since the URL that it signs expires."""
-    return locate(video_id)
 
 
 def transcribe_next_chunk(runtime: Runtime, track: SubtitleTrack) -> StepResult:
@@ -37,16 +27,11 @@ def transcribe_next_chunk(runtime: Runtime, track: SubtitleTrack) -> StepResult:
         duration_ms = get_video(session, track.video_id).duration_sec * 1000
 
     start_ms = track.resume_position_ms
-    period_index = int(time.time() // LOCATION_LIFETIME_SECONDS)
-    try:
-        location = locate_audio(runtime.providers.video_source.locate_audio, track.video_id, period_index)
+    with use_media_location(runtime.providers.video_source.locate_audio, track.video_id) as location:
         audio = read_audio_chunk(location, start_ms, CHUNK_MS if start_ms else FIRST_CHUNK_MS)
         end_ms = start_ms + audio.duration_ms
         if audio.is_last and end_ms < duration_ms - TRUNCATION_TOLERANCE_MS:
             raise VideoSourceError("source_failed", f"The audio ended at {end_ms} of {duration_ms} ms")
-    except VideoSourceError:
-        locate_audio.cache_clear()
-        raise
     # The source reports no duration for some videos, so the limit also applies to the audio itself.
     check_duration(start_ms // 1000)
 
