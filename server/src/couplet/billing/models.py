@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Mapped, mapped_column
 
 from couplet.database import Base
@@ -15,3 +16,7 @@ class Purchase(Base):
     source: Mapped[str]
     is_trial: Mapped[bool]
     expires_at: Mapped[datetime]
+
+
+IS_PURCHASE_ACTIVE = Purchase.expires_at > bindparam("now")
+"""The condition for a purchase to grant Premium at the statement's parameter `now`."""

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from couplet.billing.models import Purchase
+from couplet.billing.models import IS_PURCHASE_ACTIVE, Purchase
 from couplet.billing.schemas import Entitlement
 from couplet.errors import ConflictError, PaymentRequiredError
 from couplet.providers.receipt_verifier import VerifiedPurchase
@@ -15,10 +15,10 @@ from couplet.users.locking import lock_user
 
 def get_entitlement(session: Session, user_id: UUID, now: datetime) -> Entitlement:
     """Derive the tier from the purchase that expires last, so that an expiry needs no job."""
-    purchase = session.scalar(
-        select(Purchase).where(Purchase.user_id == user_id).order_by(Purchase.expires_at.desc()).limit(1)
-    )
-    if purchase is None or purchase.expires_at <= now:
+    query = select(Purchase, IS_PURCHASE_ACTIVE).where(Purchase.user_id == user_id)
+    row = session.execute(query.order_by(Purchase.expires_at.desc()).limit(1), {"now": now}).first()
+    purchase, is_active = row or (None, False)
+    if purchase is None or not is_active:
         return Entitlement(tier="free", expires_at=None, source=None, has_purchased=purchase is not None)
     return Entitlement(
         tier="trial" if purchase.is_trial else "premium",

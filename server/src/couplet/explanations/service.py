@@ -40,8 +40,8 @@ async def answer_request(
     response = await run_transaction(runtime, check_and_read_cache) or await model_pool.run(
         lambda: generate_cached_response(runtime, request.model_request, deadline)
     )
-    settle_quota = charge_quota if request.has_content(response) else check_quota
+    apply_quota = charge_quota if request.has_content(response) else check_quota
     quota = await run_transaction(
-        runtime, lambda session: settle_quota(session, user, request.rule, request.subject, runtime.get_now())
+        runtime, lambda session: apply_quota(session, user, request.rule, request.subject, runtime.get_now())
     )
     return response, quota

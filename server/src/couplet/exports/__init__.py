@@ -1,0 +1,1 @@
+"""Exports of saved words to Anki and CSV."""

@@ -22,7 +22,7 @@ async def look_up_selection(
     # One thread switch for the whole request; a synchronous route with CurrentUser makes five.
     return await run_transaction(
         runtime,
-        lambda session: service.look_up(runtime, session, load_session_user(session, claims), request),
+        lambda session: service.answer_lookup(runtime, session, load_session_user(session, claims), request),
     )
 
 

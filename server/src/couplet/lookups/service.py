@@ -11,7 +11,7 @@ from couplet.runtime import Runtime
 from couplet.users.models import User
 
 
-def look_up(runtime: Runtime, session: Session, user: User, request: LookupRequest) -> LookupResult:
+def answer_lookup(runtime: Runtime, session: Session, user: User, request: LookupRequest) -> LookupResult:
     """Answer from the dictionary and the cache, and charge for the answer if it has content."""
     selection = load_selection(session, request)
     definition, expression = define_term(session, selection.cue, selection.term, request.native_lang)
@@ -20,12 +20,12 @@ def look_up(runtime: Runtime, session: Session, user: User, request: LookupReque
     if not definition.senses:
         is_installed = has_dictionary(session, selection.cue.lang, request.native_lang)
         status = "not_found" if is_installed else "no_dictionary"
-    settle_quota = charge_quota if definition.senses or expression or meaning else check_quota
+    apply_quota = charge_quota if definition.senses or expression or meaning else check_quota
     return LookupResult(
         **dict(definition),
         dictionary_status=status,
         expression=expression,
         context_meaning=ContextMeaning.model_validate(meaning) if meaning else None,
         can_request_meaning=meaning is None and runtime.providers.language_model is not None,
-        quota=settle_quota(session, user, TRANSLATIONS, selection.charge_subject, runtime.get_now()),
+        quota=apply_quota(session, user, TRANSLATIONS, selection.charge_subject, runtime.get_now()),
     )

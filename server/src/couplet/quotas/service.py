@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import bindparam, exists, select, text
 from sqlalchemy.orm import Session
 
-from couplet.billing.models import Purchase
+from couplet.billing.models import IS_PURCHASE_ACTIVE, Purchase
 from couplet.errors import PaymentRequiredError
 from couplet.quotas.models import Charge, QuotaCounter
 from couplet.quotas.schemas import Quota, Quotas
@@ -44,7 +44,7 @@ STATE_QUERY = (
     select(
         QuotaCounter.period_start,
         QuotaCounter.used,
-        exists().where(Purchase.user_id == User.id, Purchase.expires_at > bindparam("now")),
+        exists().where(Purchase.user_id == User.id, IS_PURCHASE_ACTIVE),
         exists().where(
             Charge.user_id == User.id,
             Charge.kind == bindparam("kind"),

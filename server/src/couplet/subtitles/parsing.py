@@ -99,7 +99,7 @@ def has_automatic_timing(captions: Sequence[Caption]) -> bool:
     gaps_ms = [caption.start_ms - previous.end_ms for previous, caption in pairwise(captions)]
     if not gaps_ms:
         return False
-    is_staggered = [a.start_ms < b.start_ms < a.end_ms for a, b in pairwise(captions)]
+    is_staggered = [first.start_ms < second.start_ms < first.end_ms for first, second in pairwise(captions)]
     punctuated_count = sum(bool(PUNCTUATION.search(caption.text)) for caption in captions)
     is_unpunctuated = punctuated_count <= MAX_PUNCTUATED_SHARE * len(captions)
     is_contiguous = sum(gap_ms <= 0 for gap_ms in gaps_ms) >= MIN_CONTIGUOUS_SHARE * len(gaps_ms)

@@ -1,0 +1,1 @@
+"""The protocol that synchronizes a learner's devices."""

@@ -1,0 +1,1 @@
+"""Saved words, their reviews and the rules that merge them."""
