@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy import select
 
 from couplet.admin.site import mount_admin_site
+from couplet.cache_control import NoStoreMiddleware
 from couplet.dependencies import DatabaseSession
 from couplet.discovery import import_feature_modules
 from couplet.error_handlers import install_error_handlers
@@ -38,6 +39,7 @@ def create_app(runtime: Runtime) -> FastAPI:
     )
     app.state.runtime = runtime
     app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=5)
+    app.add_middleware(NoStoreMiddleware)
     install_error_handlers(app)
     app.include_router(health_router)
     for module in import_feature_modules("router"):
