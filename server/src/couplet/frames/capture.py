@@ -12,6 +12,7 @@ from couplet.frames.files import build_frame_url, create_frame_path
 from couplet.providers.video_source import VideoSourceError, VideoUnavailableError
 from couplet.runtime import Runtime
 from couplet.users.locking import lock_user
+from couplet.videos.media_locations import use_media_location
 from couplet.videos.models import Video
 from couplet.vocabulary.models import WordContext
 from couplet.vocabulary.service import find_contexts_without_frame, set_context_frame
@@ -30,7 +31,8 @@ def capture_next_frame(runtime: Runtime, user_id: UUID) -> bool:
     if video is None or video.unavailable_reason:
         return True
     try:
-        content = read_frame(runtime.providers.video_source.locate_video(video.id), context.timestamp_ms)
+        with use_media_location(runtime.providers.video_source.locate_video, video.id) as location:
+            content = read_frame(location, context.timestamp_ms)
     except (VideoSourceError, VideoUnavailableError) as error:
         logger.warning("The capture of a frame of video %s failed: %s", video.id, error.detail)
     else:
