@@ -1,6 +1,7 @@
 import pytest
 
 from couplet.auth.codes import issue_code
+from couplet.main import create_app
 
 
 def test_curator_signs_in_with_the_emailed_code(browser):
@@ -54,3 +55,9 @@ def test_form_without_the_csrf_token_is_refused(curator, catalog):
     response = curator.client.post("/admin/add", data={"link": "youtu.be/video-00001"})
 
     assert (response.status_code, catalog.load_job()) == (403, None)
+
+
+def test_site_starts_without_a_warning(runtime, caplog):
+    create_app(runtime)
+
+    assert caplog.messages == []

@@ -85,6 +85,7 @@ class CatalogJobView(JobView):
     empty_message = "No imports here. Use Add videos to start one."
 
     fields = (
+        StringField("id", exclude_from_list=True),
         StringField("target_id", label="YouTube id"),
         StringField("title", getter=find_video_title, list_template="fields/wrapped_text.html"),
         EnumField("kind", choices=[("import", "Video"), ("listing", "Channel or playlist")]),
@@ -122,6 +123,7 @@ class FailedAiJobView(JobView):
     empty_message = "No failed AI subtitles or translations here."
 
     fields = (
+        StringField("id", exclude_from_list=True),
         StringField("video_id", label="YouTube id"),
         StringField("title", getter=find_video_title, list_template="fields/wrapped_text.html"),
         EnumField("origin", label="Kind", choices=list(ORIGIN_LABELS.items())),
