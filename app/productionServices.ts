@@ -8,7 +8,7 @@ import { youTubePlatform } from '@/src/services/player/youTubePlatform';
 import type { Services } from '@/src/services/services';
 import { secureTokenStorage } from '@/src/services/session/tokenStorage';
 import { openWebSocket } from '@/src/services/socket';
-import { expoLearnerStorage } from '@/src/storage/expoLearnerStorage';
+import { createExpoLearnerStorage } from '@/src/storage/expoLearnerStorage';
 import { systemClock } from '@/src/utils/clock';
 
 export function createProductionServices(apiBaseUrl: string): Services {
@@ -20,7 +20,7 @@ export function createProductionServices(apiBaseUrl: string): Services {
     reportError,
     clock: systemClock,
     tokenStorage: secureTokenStorage,
-    learnerStorage: expoLearnerStorage,
+    learnerStorage: createExpoLearnerStorage(),
     billing: unavailableBilling,
     player: youTubePlatform,
     audioOutput: expoAudioOutput,

@@ -1,4 +1,5 @@
 import type { Services } from '@/src/services/services';
+import { createExpoLearnerStorage } from '@/src/storage/expoLearnerStorage';
 
 import { browserDevice } from './browserDevice';
 
@@ -7,6 +8,9 @@ const TOKEN_KEY = 'sessionToken';
 /** Replaces the services that exist only on a phone. */
 export const browserServices: Partial<Services> = {
   ...browserDevice,
+
+  // Without shared memory, SQLite keeps a write-ahead log only under an exclusive lock.
+  learnerStorage: createExpoLearnerStorage('EXCLUSIVE'),
 
   tokenStorage: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
