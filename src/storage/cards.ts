@@ -1,4 +1,6 @@
-import type { Card } from './records';
+import type { Card, CardState } from './records';
+
+export const CARD_STATES: readonly CardState[] = ['new', 'learning', 'review', 'relearning'];
 
 /** A review card whose interval has reached this many days counts as known. */
 export const MATURE_INTERVAL_DAYS = 21;

@@ -7,6 +7,7 @@ import {
   getWeekdayIndex,
   listDates,
   type LocalDate,
+  WEEK_DAY_COUNT,
 } from '@/src/utils/clock';
 import type { TargetLanguage } from '@/src/utils/languages';
 
@@ -20,7 +21,6 @@ import { countCardsByState } from './wordQueries';
 const STREAK_WATCH_SECONDS = 300;
 const HEATMAP_DAY_COUNT = 365;
 const RETENTION_DAY_COUNT = 30;
-const WEEK_DAY_COUNT = 7;
 
 export type DayActivity = {
   date: LocalDate;

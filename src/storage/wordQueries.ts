@@ -1,5 +1,6 @@
 import type { TargetLanguage } from '@/src/utils/languages';
 
+import { CARD_STATES } from './cards';
 import type { LearnerStore } from './learnerStore';
 import type { CardState, Word, WordContext } from './records';
 import { findRow, getRow, IN_JSON_ARRAY } from './sql';
@@ -24,8 +25,6 @@ export type WordSearch = { language: TargetLanguage; search?: string };
 export type WordPageCursor = Pick<Word, 'createdAt' | 'id'>;
 
 export type WordPage = { words: WordDetail[]; nextCursor: WordPageCursor | null };
-
-const CARD_STATES: readonly CardState[] = ['new', 'learning', 'review', 'relearning'];
 
 const STATE_CONDITIONS: Record<StateFilter, string> = {
   all: 'TRUE',

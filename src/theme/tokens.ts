@@ -15,6 +15,12 @@ export const motion = { fastMs: 150, normalMs: 250 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
+/** The largest system text scale that the layouts support. */
+export const MAX_FONT_SCALE = 2;
+
+/** The share of a landscape window, from its right edge, that is clear of the Player's video. */
+export const VIDEO_FREE_WIDTH_RATIO = 0.38;
+
 export type FontWeight = 400 | 500 | 600 | 700 | 800;
 
 export const textVariants = {

@@ -10,6 +10,7 @@ export type Clock = {
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const WEEK_DAY_COUNT = 7;
 
 export const systemClock: Clock = {
   now: () => Date.now(),

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/ui';
+import { openWebLink } from '@/src/services/webLinks';
 
 const DOCUMENTS = [
   { labelKey: 'settings.about.terms', url: process.env.EXPO_PUBLIC_TERMS_URL },
@@ -21,7 +22,7 @@ export function LegalLinks() {
             role="link"
             variant="text"
             label={t(labelKey)}
-            onPress={() => Linking.openURL(url)}
+            onPress={() => openWebLink(url)}
           />
         ) : null,
       )}

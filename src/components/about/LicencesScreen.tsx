@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Icon, ListRow, ListSection, NavigationHeader, Screen } from '@/src/components/ui';
+import { openWebLink } from '@/src/services/webLinks';
 
 import { CREDITS } from './credits';
 
@@ -20,7 +20,7 @@ export function LicencesScreen() {
               labelLang="en"
               description={licence}
               trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
-              onPress={() => Linking.openURL(url)}
+              onPress={() => openWebLink(url)}
             />
           ))}
         </ListSection>

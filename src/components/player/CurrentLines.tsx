@@ -9,7 +9,7 @@ import type { LineController } from '@/src/services/player/lineController';
 import type { PlayerController } from '@/src/services/player/playerController';
 import { useLineState } from '@/src/services/player/useLines';
 import { useSettings } from '@/src/storage/settingsStore';
-import { spacing } from '@/src/theme';
+import { MAX_FONT_SCALE, spacing } from '@/src/theme';
 
 import { HintButton } from './HintButton';
 import { getNativeText, type Lesson } from './lesson';
@@ -20,7 +20,6 @@ import { usePressedValue } from './usePressedValue';
 import { useWordMarks } from './useWordMarks';
 
 const MIN_FONT_SIZE = 14;
-const MAX_FONT_SCALE = 2;
 const VERTICAL_PADDING = spacing.md;
 const LINE_GAP = 2;
 

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/ui';
 import type { Progress } from '@/src/data/learner';
 import { useFormatters } from '@/src/i18n/useFormatters';
+import { CARD_STATES } from '@/src/storage/cards';
 import { blendColors, radii, spacing, useTheme } from '@/src/theme';
 
 import { ChartCard } from './ChartCard';
-
-const CARD_STATES = ['new', 'learning', 'review', 'relearning'] as const;
 
 export function CardStatesCard({ cardCounts }: Pick<Progress, 'cardCounts'>) {
   const { t } = useTranslation();

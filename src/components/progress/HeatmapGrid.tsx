@@ -5,14 +5,13 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, DirectionView } from '@/src/components/ui';
 import type { DayActivity } from '@/src/data/learner';
 import { blendColors, useTheme } from '@/src/theme';
-import type { LocalDate } from '@/src/utils/clock';
+import { type LocalDate, WEEK_DAY_COUNT } from '@/src/utils/clock';
 
 import { getIntensity, groupDaysByWeek, MAX_INTENSITY } from './heatmapLayout';
 import { useFormatDay } from './useFormatDay';
 
 const CELL_SIZE = 18;
 const MONTH_LABEL_HEIGHT = 18;
-const WEEK_DAY_COUNT = 7;
 
 type CellProps = {
   date: LocalDate;

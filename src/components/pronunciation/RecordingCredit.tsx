@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Touchable } from '@/src/components/ui';
+import { openWebLink } from '@/src/services/webLinks';
 
 const DEFAULT_CREDIT = 'Wikimedia Commons';
 
@@ -15,7 +16,7 @@ type Props = {
 export function RecordingCredit({ credit, sourceUrl }: Props) {
   const { t } = useTranslation();
   return (
-    <Touchable role="link" onPress={() => void Linking.openURL(sourceUrl)} style={styles.link}>
+    <Touchable role="link" onPress={() => openWebLink(sourceUrl)} style={styles.link}>
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {t('words.pronunciation.credit', { credit: credit ?? DEFAULT_CREDIT })}
       </AppText>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -16,6 +16,7 @@ import { useAccount } from '@/src/data/account';
 import type { Schemas } from '@/src/data/apiClient';
 import { usePaywall } from '@/src/hooks/usePaywall';
 import { useFormatters } from '@/src/i18n/useFormatters';
+import { openWebLink } from '@/src/services/webLinks';
 import { radii, spacing } from '@/src/theme';
 
 import { PlanCard } from './PlanCard';
@@ -71,7 +72,7 @@ export function SubscriptionScreen() {
       <Button
         variant="secondary"
         label={t('settings.subscription.manage')}
-        onPress={() => Linking.openURL(STORE_SUBSCRIPTIONS_URL)}
+        onPress={() => openWebLink(STORE_SUBSCRIPTIONS_URL)}
       />
     );
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { radii, spacing, textVariants, useTheme } from '@/src/theme';
+import { MAX_FONT_SCALE, radii, spacing, textVariants, useTheme } from '@/src/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -29,7 +29,7 @@ export function SearchField({ trailing, ...inputProps }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accentGraphic}
         style={[styles.input, getFont(400), { color: colors.text, writingDirection: direction }]}

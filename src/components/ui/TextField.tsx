@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { radii, sizes, spacing, textVariants, useTheme } from '@/src/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, textVariants, useTheme } from '@/src/theme';
 import { getTextDirection } from '@/src/utils/languages';
 
 import { AppText } from './AppText';
@@ -28,7 +28,7 @@ export function TextField({ label, error, lang, style, onFocus, onBlur, ...input
       <TextInput
         aria-label={label}
         accessibilityHint={error}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accentGraphic}
         onFocus={(event) => {

@@ -3,12 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Icon, Skeleton, SkeletonGroup, Touchable } from '@/src/components/ui';
 import { useSettings } from '@/src/storage/settingsStore';
-import { getLineHeight, radii, spacing, textVariants, useTheme } from '@/src/theme';
+import { getLineHeight, MAX_FONT_SCALE, radii, spacing, textVariants, useTheme } from '@/src/theme';
 
 /** The label, the meaning and two lines of the note. */
 const LINE_VARIANTS = ['caption', 'section', 'detail', 'detail'] as const;
 const VERTICAL_PADDING = 7;
-const MAX_FONT_SCALE = 2;
 const MAX_LARGE_MEANING_LENGTH = 28;
 
 function useCardHeight(lang: string): number {

@@ -1,14 +1,11 @@
 import { useImperativeHandle, useRef } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
 
-import type { PlayerHostProps } from './playerPlatform';
+import { openWebLink } from '@/src/services/webLinks';
 
-function openWebLink(url: string): void {
-  // A rejection means that the phone has no browser; playback continues.
-  if (/^https?:\/\//i.test(url)) Linking.openURL(url).catch(() => {});
-}
+import type { PlayerHostProps } from './playerPlatform';
 
 export function WebViewPlayerHost({
   ref,
