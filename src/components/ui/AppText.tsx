@@ -1,12 +1,13 @@
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 
 import {
-  getLineHeight,
-  textVariants,
-  useTheme,
   type ColorName,
   type FontWeight,
+  getLineHeight,
+  MAX_FONT_SCALE,
   type TextVariant,
+  textVariants,
+  useTheme,
 } from '@/src/theme';
 import { getTextDirection } from '@/src/utils/languages';
 
@@ -35,7 +36,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={textLang}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         getFont(weight ?? variantWeight, textLang),
         {
@@ -44,6 +45,8 @@ export function AppText({
           lineHeight: getLineHeight(fontSize, lineHeight, textLang),
           writingDirection: getTextDirection(textLang),
         },
+        // Android ignores `writingDirection` and aligns lines by the layout direction of the text.
+        Platform.OS === 'android' && lang !== undefined && { direction: getTextDirection(lang) },
         isCentered && { textAlign: 'center' },
         style,
       ]}
