@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, useTheme } from '@/src/theme';
+import { radii, spacing, useTheme, VIDEO_FREE_WIDTH_RATIO } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,6 +17,8 @@ type Props = {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Omits the backdrop and keeps clear of the Player's video, over which nothing may be drawn. */
+  isBesideVideo?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -29,6 +31,7 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
+  isBesideVideo = false,
   onConfirm,
   onCancel,
 }: Props) {
@@ -36,6 +39,11 @@ export function ConfirmDialog({
   const { colors, direction } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { width, height } = useWindowDimensions();
+  const columnStyle = {
+    width: width * VIDEO_FREE_WIDTH_RATIO,
+    alignSelf: direction === 'rtl' ? 'flex-start' : 'flex-end',
+  } as const;
 
   return (
     <Modal
@@ -49,14 +57,21 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <DirectionView
+        testID="dialog-backdrop"
         direction={direction}
         style={[
           styles.backdrop,
-          { backgroundColor: colors.backdrop, paddingBottom: insets.bottom + spacing.md },
+          { paddingBottom: insets.bottom + spacing.md },
+          !isBesideVideo && { backgroundColor: colors.backdrop },
         ]}
       >
         <ScrollView
-          style={[styles.dialog, { backgroundColor: colors.card }]}
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.card },
+            isBesideVideo && { borderWidth: 2, borderColor: colors.track },
+            isBesideVideo && width > height && columnStyle,
+          ]}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="section">

@@ -1,7 +1,7 @@
 import { toast, ToastPosition, Toasts } from '@backpackapp-io/react-native-toast';
 import { Dimensions, StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, useTheme } from '@/src/theme';
+import { radii, sizes, spacing, useTheme, VIDEO_FREE_WIDTH_RATIO } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -9,8 +9,6 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 6000;
 const TAB_BAR_CLEARANCE = 56;
-/** In landscape a toast stays within the Player's right column. */
-const LANDSCAPE_WIDTH_RATIO = 0.38;
 
 type ToastAction = { label: string; onPress: () => void };
 
@@ -45,7 +43,7 @@ export function showToast(message: string, action?: ToastAction): void {
   const screen = Dimensions.get('window');
   const placement =
     screen.width > screen.height
-      ? { position: ToastPosition.BOTTOM_RIGHT, width: screen.width * LANDSCAPE_WIDTH_RATIO }
+      ? { position: ToastPosition.BOTTOM_RIGHT, width: screen.width * VIDEO_FREE_WIDTH_RATIO }
       : { position: ToastPosition.BOTTOM };
   toast.remove();
   toast(message, {

@@ -55,6 +55,7 @@ export function SaveButton({ term, newContext, isInList, isCompact, onSaved, sty
         <ConfirmDialog
           isVisible
           isDestructive
+          isBesideVideo
           title={t('words.delete.title', { word: term.lemma })}
           message={t('words.delete.message')}
           confirmLabel={t('words.delete.action')}

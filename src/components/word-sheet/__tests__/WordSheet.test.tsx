@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { HttpError } from '@/dev/inMemoryApi';
 import { buildSense } from '@/dev/inMemoryApi/lookups';
@@ -104,6 +105,16 @@ test("removing a word's last sentence asks first", async () => {
   await pressButton('Delete word');
 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeVisible();
+});
+
+test('the confirmation draws no backdrop over the video', async () => {
+  await setUpLesson({ seed: (store) => saveWord(store, MARKET_TOKEN) });
+  tapWord();
+
+  await pressButton('Saved');
+
+  const { style } = screen.getByTestId('dialog-backdrop').props;
+  expect(StyleSheet.flatten(style)).not.toHaveProperty('backgroundColor');
 });
 
 test('at the limit a word can be saved without a meaning', async () => {
