@@ -39,6 +39,18 @@ def test_the_frequency_of_a_lemma_includes_its_inflections():
     assert get_zipf_frequency("eye", "en") > 5.2
 
 
+@pytest.mark.parametrize(
+    ("lang", "word"), [("ar", "صديقتي"), ("ru", "яблоками"), ("pl", "przyjaciółką"), ("tr", "gülüyor")]
+)
+def test_a_common_word_with_many_uncommon_forms_has_a_beginner_level(lang, word):
+    assert get_level(word, lang)[0] in {"A1", "A2"}
+
+
+@pytest.mark.parametrize(("lang", "word"), [("fr", "peut-être"), ("ru", "что-то")])
+def test_a_hyphenated_word_has_the_level_of_its_rarest_part(lang, word):
+    assert get_level(word, lang)[0] == "A1"
+
+
 def test_names_and_numbers_have_no_level():
     tokens = analyze_text("We met Kowalski in 1999.", "en")
 

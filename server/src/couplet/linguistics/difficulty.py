@@ -50,19 +50,19 @@ class _Calibration(NamedTuple):
 
 # Thai is not calibrated, for lack of parallel text.
 _CALIBRATIONS: dict[TargetLanguage, _Calibration] = {
-    "ar": _Calibration(token_count=0.8, rarity=2.5),
+    "ar": _Calibration(token_count=0.8, rarity=1.5),
     "de": _Calibration(token_count=0.95, rarity=1.7),
     "es": _Calibration(token_count=1, rarity=1.1),
-    "fr": _Calibration(token_count=1.1, rarity=1),
+    "fr": _Calibration(token_count=1.1, rarity=0.9),
     "it": _Calibration(token_count=0.95, rarity=1.2),
-    "ja": _Calibration(token_count=1.15, rarity=1.9),
+    "ja": _Calibration(token_count=1.15, rarity=1.6),
     "ko": _Calibration(token_count=0.7, rarity=2.4),
     "nl": _Calibration(token_count=1, rarity=1.3),
-    "pl": _Calibration(token_count=0.8, rarity=2.1),
+    "pl": _Calibration(token_count=0.8, rarity=1.65),
     "pt": _Calibration(token_count=0.95, rarity=1.05),
-    "ru": _Calibration(token_count=0.8, rarity=2.2),
+    "ru": _Calibration(token_count=0.8, rarity=1.6),
     "sv": _Calibration(token_count=0.95, rarity=1.25),
-    "tr": _Calibration(token_count=0.75, rarity=1.4),
+    "tr": _Calibration(token_count=0.75, rarity=0.95),
     "zh": _Calibration(token_count=1.1, rarity=1.7),
 }
 

@@ -43,6 +43,8 @@ def normalize_key(text: str, lang: str) -> str:
     Spellings that differ only in optional marks (Arabic vowels and hamza on alif, Russian stress
     and diaeresis) or in case share a key. German keeps its case, which tells nouns from verbs.
     """
+    if text.isascii() and text.isalpha() and text.islower():
+        return text
     key = " ".join(normalize_spelling(text).split())
     if lang != "de":
         key = convert_to_lowercase(key, lang)

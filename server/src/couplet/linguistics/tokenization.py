@@ -10,6 +10,7 @@ from threading import Lock
 
 from couplet.linguistics.languages import TARGET_LANGUAGES, TargetLanguage
 from couplet.linguistics.normalization import normalize_text
+from couplet.linguistics.scripts import mark_foreign_words
 from couplet.linguistics.tokens import Analyzer, Token
 
 # Sudachi refuses input above 49,149 bytes, and a code point takes up to four.
@@ -50,7 +51,7 @@ def tokenize_text(text: str, lang: TargetLanguage) -> list[Token]:
     text = _SURROGATE_OR_NULL.sub(" ", normalize_text(text))
     with _ANALYZER_LOCKS[lang]:
         tokens = list(_analyze_chunks(text, _load_analyzer(lang)))
-    return _convert_offsets_to_utf16(tokens, text)
+    return _convert_offsets_to_utf16(mark_foreign_words(tokens, text, lang), text)
 
 
 @cache

@@ -7,7 +7,8 @@ lemma ranks the proposals. Lemmas have no vowel marks.
 import re
 from collections.abc import Iterator
 
-from couplet.linguistics.analyzers.candidates import Candidate, parse_word_table
+from couplet.linguistics.analyzers.arabic_words import FUNCTION_WORDS, NAMES
+from couplet.linguistics.analyzers.candidates import Candidate
 from couplet.linguistics.analyzers.inflection import SuffixRules
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
@@ -26,32 +27,29 @@ _SYNTAX = Syntax(
         "particle": {"finite": 8, "adjective": 0.2},
     },
 )
-_FUNCTION_WORDS = parse_word_table(
-    {
-        "preposition": """في من إلى الى,إلي>إلى على علي>على عن مع بين بعد قبل عند لدى لدي>لدى حتى
-            منذ خلال دون حول ضد تحت نحو له,لها,لهم,لك,لي,لنا>ل به,بها,بهم,بك,بي,بنا>ب""",
-        "conjunction": "و أن إن ان لأن أو ثم لكن إذا لو بل كما حيث عندما بينما",
-        "finite": "يمكن>أمكن كان,كانت,كانوا,كنت,كنا>كان ليس,ليست>ليس",
-        "adjective": "أخرى>آخر أولى>أول",
-        "particle": "لا لم لن قد لقد سوف ما هل يا الذي التي الذين",
-        "pronoun": "أنا أنت هو هي نحن أنتم هم ماذا",
-        "determiner": "هذا هذه ذلك تلك هؤلاء كل بعض",
-        "adverb": "هنا هناك الآن أيضا جدا فقط كيف أين متى لماذا",
-        "interjection": "نعم شكرا مرحبا",
-        "name": "الله",
-    }
-)
 _VOWEL_MARKS = re.compile("[\u064b-\u0652\u0670\u0640]")
 _MARKED_ACCUSATIVE = re.compile("(?P<stem>.{2,}?)(?:\u0627\u064b|\u064b\u0627)")
 _CONJUNCTIONS = ("", "و", "ف")
 _PREPOSITIONS = ("", "ب", "ل", "ك")
 _ARTICLES = ("ال", "بال", "كال", "لل")
+# An article, the shape of a derived word, a plural or pronoun suffix, or a compound function word.
+_NATIVE_AFFIX = re.compile(
+    "^[وف]?(?:[بك]?ال|لل|[بل]?(?:است|مست|مت|يت|نفس|[اأ]نفس))|(?:ات|إ..ا.|[ةه]|ها|هم|وا|يك|[^ي]ما)$"
+)
 _PRONOUNS = ("", "ه", "ها", "هم", "هما", "هن", "ك", "كم", "نا", "ي", "ني")
 _CLITIC_WEIGHT = 0.3
 _MIN_STEM_LENGTH = 2
 _ROOT_LENGTH = 3
 
 _STEMS_BEFORE_PRONOUN = SuffixRules({"ت": "ة", "[ئؤ]": "ء", "ا": "ى", "و": "وا"})
+_NATIVE_RELATIVES = SuffixRules(
+    {
+        "(?<=...)(?<!ي)ا": " ي",
+        "^[وف]?(.{3,}?)(?:ين|ني|[نتيا])": r"\1",
+        "^[وف]?[اأت](.{3,}?)(?:ني|[ني])?": r"ي\1",
+        "^[بل](.{3,})": r"ال\1",
+    }
+)
 _SOUND_PLURALS = SuffixRules({"ت(?:ين|ان|ا)": "ة", "(?<=...)[ويا]ن": ""})
 _MASCULINE_VERBAL_NOUN = re.compile("ت.{3,}|[اإ].{2,}ا.|..ا.")
 _BROKEN_PLURALS = SuffixRules(
@@ -67,7 +65,15 @@ _BROKEN_PLURALS = SuffixRules(
 _BROKEN_PLURAL = re.compile("[أآ].?.ا.|..ا.ي?[^ةي]|..و[^ة]|..ا.|...اء|أ...ة|أ...اء|..ايا|...|.ا.ة|...ى")
 _ADJECTIVE = re.compile(".{2,}ي|م.{3,}|.ا..?|..ي.|...?")
 _IMPERFECT = re.compile("[سل]?[يتنأ](?P<stem>.{2,}?)(?:ون|وا|ان|ين)?")
-_PERFECT_ENDINGS = SuffixRules({"ت|وا|نا|تا|تم": " ى ا"})
+_NON_VERB = re.compile(".*ة|.ي|.{3,}ي")
+_PERFECT_ENDINGS = SuffixRules(
+    {
+        "ت|وا|نا|تا|تم": " ى ا",
+        # A weak verb loses or changes its long vowel before a personal ending: قلت, اشتريت.
+        "^(.)(.)(?:ت|نا|تم)": r"\1ا\2",
+        "(?<=..)ي(?:ت|نا|تم)": "ى",
+    }
+)
 _PERFECT_STEMS = SuffixRules(
     {
         "^(.{2,}[^وي])": r"\1",
@@ -94,11 +100,41 @@ class _ArabicMorphology:
 
     def find_candidates(self, spelling: str, _is_capital_distinctive: bool) -> list[Candidate]:
         form = _VOWEL_MARKS.sub("", spelling) or spelling
-        if form in _FUNCTION_WORDS:
-            return _FUNCTION_WORDS[form]
+        if form in FUNCTION_WORDS:
+            return FUNCTION_WORDS[form]
+        if name := _find_listed_name(form):
+            return [Candidate(name, "name")]
         if accusative := _MARKED_ACCUSATIVE.fullmatch(spelling):
             return self._find_likeliest(_VOWEL_MARKS.sub("", accusative["stem"]), has_verbs=False)
-        return self._find_likeliest(form, has_verbs=True)
+        candidates = self._find_likeliest(form, has_verbs=True)
+        return (
+            [Candidate(self._remove_conjunction(form), "name")]
+            if self._is_name(form, candidates)
+            else candidates
+        )
+
+    def _is_name(self, form: str, candidates: list[Candidate]) -> bool:
+        """Return whether `form` has no Arabic affix and none of its `candidates` is a word that inflects."""
+        if len(form) <= _ROOT_LENGTH or _NATIVE_AFFIX.search(form):
+            return False
+        # An uncommon form of a common word has relatives in the frequency list.
+        relatives = _NATIVE_RELATIVES.apply(form)
+        if any(self._lexicon.is_more_frequent(relative, form, 0.05) for relative in relatives):
+            return False
+        return not any(self._is_common_word(candidate) for candidate in candidates)
+
+    def _is_common_word(self, candidate: Candidate) -> bool:
+        lemma = candidate.lemma
+        if candidate.tag == "finite":
+            return bool(self._lexicon.get_frequency(lemma) or self._lexicon.get_lemma(lemma))
+        if candidate.tag not in {"noun", "adjective", "unknown"}:
+            return True
+        forms = (f"ال{lemma}", f"{lemma.replace('ة', 'ت')}ه", f"{lemma}ة")
+        return any(map(self._lexicon.get_frequency, forms)) or bool(self._lexicon.get_lemma(forms[0]))
+
+    def _remove_conjunction(self, name: str) -> str:
+        has_conjunction = name[0] == "و" and self._lexicon.is_more_frequent(name[1:], name, 1)
+        return name[1:] if has_conjunction else name
 
     def _find_likeliest(self, form: str, *, has_verbs: bool) -> list[Candidate]:
         """Return the likeliest analysis of `form` for each tag."""
@@ -115,9 +151,13 @@ class _ArabicMorphology:
     def _find_words(self, word: str) -> Iterator[Candidate]:
         for stem, _ in _remove_prefixes(word, _ARTICLES):
             yield from self._find_nominals(stem, 10, can_be_adjective=word.startswith("ال"))
-        for host, pronoun_weight in _remove_pronouns(word):
+        # A final ي is the pronoun "my" unless the word also has an adjective's forms.
+        is_adjective = any(map(self._lexicon.get_frequency, (f"ال{word}", f"{word}ة")))
+        for host, pronoun_weight in _remove_pronouns(
+            word, is_possessive=word[-1] == "ي" and not is_adjective
+        ):
             for stem, weight in _remove_prefixes(host, _PREPOSITIONS):
-                for function_word in _FUNCTION_WORDS.get(stem, []):
+                for function_word in FUNCTION_WORDS.get(stem, []):
                     frequency = self._lexicon.get_frequency(stem) * weight**3 * pronoun_weight
                     yield Candidate(function_word.lemma, function_word.tag, frequency)
                 if not stem.startswith("ال") or stem.startswith("الت"):
@@ -212,7 +252,7 @@ class _ArabicMorphology:
 
     def _get_perfect_frequency(self, lemma: str) -> float:
         """Estimate the frequency of the verb `lemma` from its feminine and plural forms."""
-        if lemma.endswith("ة"):
+        if _NON_VERB.fullmatch(lemma):
             return 0.0
         stem = lemma.rstrip("ىا")
         get_frequency = self._lexicon.get_frequency
@@ -221,18 +261,26 @@ class _ArabicMorphology:
         return frequency + UNLISTED_FREQUENCY * is_listed
 
 
+def _find_listed_name(form: str) -> str | None:
+    for word, _ in _remove_prefixes(form, _CONJUNCTIONS):
+        for stem, _ in _remove_prefixes(word, _PREPOSITIONS):
+            if stem in NAMES:
+                return stem
+    return None
+
+
 def _remove_prefixes(word: str, prefixes: tuple[str, ...]) -> Iterator[tuple[str, float]]:
     for prefix in prefixes:
         if word.startswith(prefix) and len(word) - len(prefix) >= _MIN_STEM_LENGTH:
             yield word[len(prefix) :], _CLITIC_WEIGHT if prefix else 1.0
 
 
-def _remove_pronouns(word: str) -> Iterator[tuple[str, float]]:
+def _remove_pronouns(word: str, *, is_possessive: bool) -> Iterator[tuple[str, float]]:
     yield word, 1.0
     for pronoun in _PRONOUNS[1:]:
         host = word.removesuffix(pronoun)
         if host != word and len(host) >= _MIN_STEM_LENGTH:
-            is_distinctive = pronoun.startswith("ه") or host.endswith("ت")
+            is_distinctive = is_possessive or pronoun.startswith("ه") or host.endswith("ت")
             weight = _CLITIC_WEIGHT * (1 if is_distinctive else 0.1)
             yield from ((stem, weight) for stem in (host, *_STEMS_BEFORE_PRONOUN.apply(host)))
 

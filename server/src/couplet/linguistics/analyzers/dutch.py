@@ -4,12 +4,12 @@ import re
 from dataclasses import replace
 from functools import partial
 
-from couplet.linguistics.analyzers.candidates import VERB_TAGS, Candidate
+from couplet.linguistics.analyzers.candidates import PARTS_OF_SPEECH, VERB_TAGS, Candidate
 from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Morphology
 from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
 _PARTICLES = """aan achter af bekend bezig bij binnen buiten deel dicht door gelijk goed in klaar kwijt
@@ -22,23 +22,37 @@ _SYNTAX = Syntax(
             elk,elke>elk ieder,iedere>ieder alle je?""",
         "preverbal_pronoun": "ik jij hij zij ze wij we men het?",
         "pronoun": """je u jullie me mij jou hem haar ons hen zich het dit dat die wat wie iets niets alles
-            iemand niemand iedereen elkaar""",
+            iemand niemand iedereen elkaar da's>dat sommige sommigen degene""",
         "preposition": """van in op aan met voor naar bij uit over door om tot tegen onder tussen zonder na
             tijdens volgens sinds achter per langs""",
         "infinitive_marker": "te",
+        # A preposition without an object stands before the verbs at the end of its clause.
+        "particle": "aan? op? uit? in? over? voor? van? door? bij?",
         "conjunction": "en of maar want dat als omdat toen terwijl dan hoewel",
         "adverb": """niet ook nog al wel nu hier daar er zo toch altijd nooit vaak heel erg waar hoe waarom
             misschien even eens alleen meer af mee toe terug te? graag vandaag gisteren
             eerst zelfs vervolgens steeds soms
-            weer veel pas eveneens""",
-        "noun": "haar? weer?",
-        "adjective": "ander,andere>ander eerste laatste nodig",
-        "infinitive": "hebben weten",
-        "number": "één twee drie vier vijf zes zeven acht negen tien twintig honderd duizend",
-        "interjection": "ja nee hallo hoi bedankt",
-        "finite": "is,ben,bent,was,waren>zijn kan>kunnen wil>willen",
+            weer veel pas eveneens netjes""",
+        "noun": "haar? weer? internet reden",
+        "adjective": "ander,andere>ander eerste vierde laatste nodig",
+        "infinitive": "hebben weten rijden",
+        "number": "nul één",
+        "interjection": "ja nee hallo hoi bedankt sorry oké oeps eh",
+        "finite": "is,ben,bent,was,waren>zijn kan>kunnen wil>willen at>eten las>lezen",
     },
     extra_analyses={"determiner": "zijn", "adverb": "weg"},
+    collocations=[
+        # A bare stem before one of these words is an imperative.
+        Collocation(
+            {"finite": "wacht>wachten laat>laten kijk>kijken dank>danken"},
+            before="even|eens|maar|me|mij|ons|hem|je|u",
+        ),
+        Collocation({"finite": "spijt>spijten"}, after="het|dat"),
+    ],
+    number_pattern=(
+        "(?:(?:een(?=en)|twee|drie|vier|vijf|zes|zeven|acht|negen|tien|elf|twaalf|(?:der|veer)tien"
+        "|(?:twin|der|veer|vijf|zes|zeven|tach|negen)tig|honderd|duizend)(?:[eë]n(?=.+tig))?)+"
+    ),
     roles={
         "degree_adverb": "heel erg",
         "auxiliary": "hebben",
@@ -48,6 +62,7 @@ _SYNTAX = Syntax(
     transitions={
         "noun": {"noun": 0.4, "infinitive": 1.5, "participle": 1.5, "adjective": 0.6},
         "preposition": {"infinitive": 0.1, "finite": 0.05},
+        "particle": {**dict.fromkeys(PARTS_OF_SPEECH, 0.1), "infinitive": 6, "participle": 6},
         "determiner": {"adjective": 3, "participle": 1},
         "adjective": {"noun": 3, "finite": 0.4},
         "infinitive": {"finite": 0.5},
@@ -78,7 +93,7 @@ _INFLECTION = Inflection(
     verb_relatives=SuffixRules(
         {
             "(?:(?<=[aeiou][eiu][^aeiou])|(?<=[^aeiou]{2})|(?<=[eo]ei|aai|ooi))t?": "en",
-            "": "t",
+            "(?<!e)": "t",
             f"{_LONG_VOWEL}([^aeiou])t?": r"\1\2en",
             "(?<![aeiou])([aeiou])([^aeiou])": r"\1\2\2en",
             "ende?": "en",
@@ -122,6 +137,8 @@ _INFLECTION = Inflection(
 # An adjective of origin is capitalized like a name.
 _ADJECTIVE_OF_ORIGIN = re.compile("[A-Z].{2,}(?:se|sche)")
 _FEMININE_AGENT = re.compile(".{3,}[glprk]sters?")
+# The lexicon lists the singular of a diminutive under its base word, but not the plural.
+_DIMINUTIVE_PLURAL = re.compile("(.{3,}je)s")
 _STEM_INFINITIVES = SuffixRules({"(?<!t)": "en", f"{_LONG_VOWEL}([^aeiout])": r"\1\2en"})
 _BARE_STEM_WEIGHT = 0.1
 _TAGS_AFTER_PARTICLE = VERB_TAGS | {"infinitive_marker", "preposition", "conjunction"}
@@ -129,11 +146,11 @@ _TAGS_AFTER_PARTICLE = VERB_TAGS | {"infinitive_marker", "preposition", "conjunc
 
 def create_analyzer() -> Analyzer:
     """Load the Dutch analyzer."""
-    lexicon = Lexicon("nl")
+    morphology = Morphology(Lexicon("nl"), _INFLECTION)
     return SeparableVerbAnalyzer(
-        tagger=Tagger(_SYNTAX, partial(_find_candidates, Morphology(lexicon, _INFLECTION))),
+        tagger=Tagger(_SYNTAX, partial(_find_candidates, morphology)),
         particles=frozenset(_PARTICLES.split()),
-        is_verb=lambda lemma: lexicon.get_lemma(lemma) == lemma,
+        is_verb=morphology.is_verb,
         is_particle_position=lambda next_word: next_word.tag in _TAGS_AFTER_PARTICLE,
     )
 
@@ -145,6 +162,8 @@ def _find_candidates(morphology: Morphology, spelling: str, is_capital_distincti
     form = spelling.lower()
     if _FEMININE_AGENT.fullmatch(form):
         return [Candidate(form.removesuffix("s"), "noun")]
+    if diminutive := _DIMINUTIVE_PLURAL.fullmatch(form):
+        spelling = spelling[: diminutive.end(1)]
     # The bare stem is a verb only next to ik or je, or in an imperative.
     return [
         replace(candidate, weight=candidate.weight * _BARE_STEM_WEIGHT)

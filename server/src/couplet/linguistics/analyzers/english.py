@@ -7,7 +7,7 @@ from couplet.linguistics.analyzers.candidates import Candidate
 from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Morphology
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.tokens import Analyzer
 
@@ -29,17 +29,26 @@ _SYNTAX = Syntax(
         "conjunction": "and or but if because that than as when while although where after before",
         "adverb": """not never always often also just very too so really already now then here there how why
             again ever soon maybe more most up out""",
-        "number": """one two three four five six seven eight nine ten eleven twelve twenty thirty forty
-            fifty hundred thousand million""",
-        "adjective": "better,best>good worse,worst>bad",
+        "number": """zero one two three four five six seven eight nine ten eleven twelve hundred thousand
+            million""",
+        "adjective": "better,best>good worse,worst>bad bigger,biggest>big sorry",
+        "name": "mike>Mike sam>Sam tony>Tony jimmy>Jimmy anna>Anna henry>Henry london>London japan>Japan",
         "interjection": "yes yeah oh hello hi hey okay ok thanks please wow",
         "participle": "gone>go been>be done>do",
         "finite": """am,is,are,was,were,isn't,aren't,wasn't,weren't,ain't>be has>have
             hasn't,haven't,hadn't>have does,did,don't,doesn't,didn't>do can't,cannot>can won't>will
             could,couldn't>could would,wouldn't>would should,shouldn't>should shall must might let's>let
-            gonna>go wanna>want gotta>get""",
+            gonna>go wanna>want gotta>get dunno>know gimme>give lemme>let c'mon>come""",
     },
     extra_analyses={"finite": "can will may", "preposition": "like", "adverb": "well still back"},
+    collocations=[
+        Collocation(
+            {"finite": "found>find thought>think won>win"},
+            after=r"i|you|s?he|we|they|\w+'(?:ve|d)|ha(?:s|ve|d)",
+        ),
+        Collocation({"adverb": "left"}, after="turns?|turned|go"),
+    ],
+    number_pattern="(?:twen|thir|four|for|fif|six|seven|eigh|nine)(?:teen|ty)",
     roles={
         "degree_adverb": "very",
         "auxiliary": "have",
@@ -96,8 +105,10 @@ _PARTICIPIAL_ADJECTIVE = re.compile(
 # English capitalizes these common words, which have levels unlike names.
 _CAPITALIZED_COMMON_WORD = re.compile(
     r"(?P<lemma>[A-Z][a-z]+day|(?:Jan|Febr)uary|March|April|June|July|August|[A-Z][a-z]+[mo]ber"
-    r"|[A-Z][a-z]{2,}(?:ish|ese|ican|pean|[ls]ian)|French|German|Dutch|Greek|Arabic)s?"
+    r"|[A-Z][a-z]{2,}(?:ish|ese|ican|pean|[ls]ian)|Mom|Mum|Dad|Mommy|Daddy|Grandma|Grandpa"
+    r"|French|German|Dutch|Greek|Arabic)s?"
 )
+_DROPPED_G = re.compile("(?i)((?:no|some|any|every)thin|(?:do|go|be|com|look|talk|gett|try|say)in)")
 
 
 def create_analyzer() -> Analyzer:
@@ -108,6 +119,8 @@ def create_analyzer() -> Analyzer:
 
 def _find_candidates(morphology: Morphology, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
     spelling = re.sub("(?i)'(?:s|ll|d|ve|re)$", "", spelling)
+    if match := _DROPPED_G.fullmatch(spelling):
+        spelling = f"{match[1]}g"
     if is_capital_distinctive and (match := _CAPITALIZED_COMMON_WORD.fullmatch(spelling)):
         return [Candidate(match["lemma"], "noun"), Candidate(match["lemma"], "adjective")]
     if _PARTICIPIAL_ADJECTIVE.fullmatch(spelling.lower()):

@@ -5,7 +5,7 @@ import regex
 from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Morphology
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.analyzers.words import APOSTROPHE, HYPHEN, LETTERS, NUMBER
 from couplet.linguistics.tokens import Analyzer
 
@@ -36,18 +36,35 @@ _SYNTAX = Syntax(
             puisque,puisqu'>puisque quoique,quoiqu'>quoique""",
         "adverb": """pas plus moins très trop bien aussi déjà encore toujours jamais souvent ici là alors
             puis ensuite ainsi beaucoup peu assez aujourd'hui hier demain non oui même maintenant peut-être
-            pourquoi comment mieux""",
+            pourquoi comment mieux vite parfois tôt aussitôt partout quelquefois voici""",
         "noun": "pas?",
         "adjective": "première,premières>premier dernière,dernières>dernier",
-        "number": "deux trois quatre cinq six sept huit dix onze douze vingt trente cent mille",
-        "interjection": "merci bonjour bonsoir salut voilà",
-        "finite": "est,es,suis>être a,as,ai>avoir",
+        "number": "zéro cent mille",
+        "name": "martin>Martin marc>Marc luc>Luc japon>Japon brésil>Brésil",
+        "interjection": "merci bonjour bonsoir salut voilà ouais oh ah",
+        "finite": "est,es,suis>être a,as,ai>avoir tais>taire",
     },
     extra_analyses={
         "preposition": "entre contre avant après devant pendant",
         "noun": "été?",
         "participle": "été>être",
     },
+    collocations=[
+        # The lexicon lists these verb forms as nouns.
+        Collocation(
+            {
+                "finite": """sommes>être vis,vit>vivre mets>mettre sors,sort>sortir pars,part>partir
+                    sens>sentir cours>courir""",
+            },
+            after="je|tu|il|elle|on|nous|qui|ne|[mts]e|y",
+            before="nous|tu|toi|moi",
+        ),
+        Collocation({"finite": "suis>suivre"}, after="te|vous|le|la|les", before="moi|nous"),
+    ],
+    number_pattern=(
+        "(?:(?:deux|trois|quatre|cinq|six|sept|huit|dix|onze|douze|treize|quatorze|quinze|seize|vingts?"
+        "|trente|quarante|cinquante|soixante)(?:-(?:et-)?(?:un|neuf)?)?)+"
+    ),
     roles={
         "degree_adverb": "très",
         "auxiliary": "avoir",
@@ -80,13 +97,13 @@ _INFLECTION = Inflection(
             "issent": "ir",
             "è(.)es?": r"é\1er e\1er",
             "è(..)es?": r"é\1er",
-            "ie?s?|it": "ir ire re",
+            "(?<!^v)(?:ie?s?|it)": "ir ire re",
             "(?<=..)ue?s?": "re ir oir evoir aître",
             "^d[uû]e?s?": "devoir",
             "^vue?s?": "voir",
             "^lue?s?": "lire",
             "es?": "ent",
-            "ite?s?": "ire",
+            "(?<!v)ite?s?": "ire",
             "erte?s?": "rir",
             "inte?s?": "indre",
             "mise?s?": "mettre",

@@ -3,10 +3,11 @@
 import re
 
 from couplet.linguistics.analyzers.candidates import Candidate, Tag
+from couplet.linguistics.analyzers.german_names import GermanNameFinder, mark_surnames
 from couplet.linguistics.analyzers.inflection import SuffixRules
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.separable_verbs import SeparableVerbAnalyzer
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.tokens import Analyzer
 
@@ -36,12 +37,19 @@ _SYNTAX = Syntax(
         "conjunction": "und oder aber denn dass weil wenn als ob wie sondern obwohl",
         "adverb": """nicht auch noch schon nur sehr so hier da dort jetzt heute gestern dann immer nie oft
             wo warum doch mal wieder mehr gern gerne vielleicht anders bereits""",
-        "number": "eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf hundert tausend",
+        "number": "null eins",
         "interjection": "ja nein hallo danke tschüss",
         "infinitive": "sein",
-        "finite": "meine,meinen>meinen?",
+        "finite": "meine,meinen>meinen? gefällt>gefallen fällt>fallen weißt>wissen",
     },
     extra_analyses={"finite": "weiß>wissen"},
+    collocations=[
+        Collocation({"finite": "gehört>gehören"}, before="mir|dir|ihm|ihr|uns|euch|ihnen|zu[mr]?"),
+    ],
+    number_pattern=(
+        "(?:(?:ein(?=und|hundert|tausend)|zwei|drei|vier|fünf|sechs|sieben|acht|neun|elf|zwölf"
+        "|(?:sech|sieb)?zehn|(?:zwan|vier|fünf|sech|sieb|acht|neun)zig|dreißig|hundert|tausend)(?:und)?)+"
+    ),
     roles={"auxiliary": "haben", "copula": "sein werden"},
     transitions={
         "noun": {"noun": 0.5, "infinitive": 1.5, "adjective": 0.6},
@@ -73,7 +81,7 @@ _MIN_LIKELY_WEIGHT = 0.2
 class _GermanMorphology:
     def __init__(self) -> None:
         self._lexicon = Lexicon("de")
-        self._english_lexicon = Lexicon("en")
+        self._names = GermanNameFinder(self._lexicon)
 
     def find_candidates(self, spelling: str, is_capital_distinctive: bool) -> list[Candidate]:
         spelling = spelling.removesuffix("'s")
@@ -100,9 +108,12 @@ class _GermanMorphology:
 
     def _find_noun(self, spelling: str) -> Candidate:
         lemma = self._lexicon.get_lemma(spelling)
-        if lemma and self._is_international_name(lemma):
-            return Candidate(lemma, "name", 0.3)
+        if name := self._names.find_name(spelling, lemma):
+            return Candidate(name, "name", 0.3)
         if lemma and lemma[0].isupper():
+            if "ss" in spelling and lemma.endswith("ß"):
+                # The lexicon files Fluss under its spelling before 1996.
+                lemma = f"{lemma[:-1]}ss"
             return Candidate(lemma, "noun", 0.3 if lemma == spelling else 0.1)
         if lemma or self._lexicon.get_lemma(spelling.lower()):
             return Candidate(spelling, "noun", 0.01)
@@ -113,16 +124,6 @@ class _GermanMorphology:
                 tail = tail_lemma if head.endswith("-") else tail_lemma.lower()
                 return Candidate(head + tail, "noun", 0.3)
         return Candidate(spelling, "name", 0.1)
-
-    def _is_international_name(self, lemma: str) -> bool:
-        """Return whether English capitalizes `lemma` too and uses it about as often."""
-        if not lemma[0].isupper() or self._english_lexicon.get_lemma(lemma) != lemma:
-            return False
-        # German nouns are English surnames too, but those are far rarer in English.
-        english_frequency = self._english_lexicon.get_frequency(lemma)
-        is_shared = english_frequency > 0.02 * self._lexicon.get_frequency(lemma)
-        has_english_plural = self._english_lexicon.get_frequency(f"{lemma}s") > 0
-        return is_shared and not has_english_plural
 
     def _find_adjectives(self, form: str) -> list[Candidate]:
         stem = _ADJECTIVE_ENDING.sub("", form)
@@ -160,9 +161,10 @@ class _GermanMorphology:
 def create_analyzer() -> Analyzer:
     """Load the German analyzer."""
     morphology = _GermanMorphology()
-    return SeparableVerbAnalyzer(
+    analyze_text = SeparableVerbAnalyzer(
         tagger=Tagger(_SYNTAX, morphology.find_candidates),
         particles=frozenset(_PARTICLES.split()),
         is_verb=morphology.is_verb,
         is_particle_position=lambda next_word: next_word.tag == "conjunction",
     )
+    return lambda text: mark_surnames(analyze_text(text))

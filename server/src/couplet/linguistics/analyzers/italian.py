@@ -5,7 +5,7 @@ import regex
 from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Morphology
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.analyzers.words import APOSTROPHE, WORD_PATTERN
 from couplet.linguistics.tokens import Analyzer
 
@@ -31,12 +31,13 @@ _SYNTAX = Syntax(
         "conjunction": """e,ed>e o ma che se perché quando,quand'>quando come,com'>come mentre né
             dove,dov'>dove""",
         "adverb": """non sì no molto più meno già anche,anch'>anche sempre mai qui qua lì là oggi ieri
-            domani poi allora così quasi ancora forse però quindi invece spesso insieme po'""",
-        "number": "due tre quattro cinque sei sette otto nove dieci trenta cento mille",
+            domani poi allora così quasi ancora forse però quindi invece spesso insieme po'
+            ecco magari piuttosto""",
+        "number": "zero due tre quattro cinque sei sette otto nove dieci cento mille",
         "adjective": """altra,altri,altre,altr'>altro stessa,stessi,stesse>stesso primi,prime>primo
-            ultima,ultimi,ultime>ultimo maggior,maggiore,maggiori>maggiore gran>grande""",
-        "interjection": "grazie ciao arrivederci buongiorno",
-        "finite": "è,e',sei,sono>essere",
+            ultima,ultimi,ultime>ultimo maggior,maggiore,maggiori>maggiore gran>grande triste""",
+        "interjection": "grazie ciao arrivederci buongiorno buonasera ehi eh",
+        "finite": "è,e',sei,sono>essere so>sapere vai,vattene>andare dimmi>dire dammi>dare",
     },
     extra_analyses={
         "adverb": "bene male solo ora prima proprio subito fa?",
@@ -44,6 +45,14 @@ _SYNTAX = Syntax(
         "preposition": "verso secondo dopo",
         "participle": "stato,stata,stati,state>essere",
     },
+    collocations=[
+        Collocation({"number": "sei"}, after="ho|ha|alle|le|di|per", before="anni|mesi|giorni|ore|minuti"),
+        Collocation({"finite": "danno>dare"}, after="[mtcvs]i|gli|le|loro|non"),
+    ],
+    number_pattern=(
+        "(?:un|do|tre|quattor|quin|se)dici|dici(?:assette|otto|annove)"
+        "|trenta|(?:quar|cinqu|sess|sett|ott|nov)anta"
+    ),
     roles={"auxiliary": "avere", "copula": "essere venire", "modal": "potere dovere volere"},
     transitions={
         "noun": {"adjective": 3, "participle": 2},

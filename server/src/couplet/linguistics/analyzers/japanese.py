@@ -6,7 +6,7 @@ from functools import partial
 
 from sudachipy import Dictionary, Morpheme, Tokenizer
 
-from couplet.linguistics.analyzers.japanese_lemmas import JapaneseLemmatizer, Lemma
+from couplet.linguistics.analyzers.japanese_lemmas import KATAKANA_WORD, JapaneseLemmatizer, Lemma
 from couplet.linguistics.analyzers.japanese_readings import (
     align_furigana,
     is_misparsed_quantity,
@@ -20,6 +20,11 @@ _CONJUNCTIVE_ENDINGS = {"て", "で", "ば", "たり", "だり", "ちゃ", "じ�
 _INDEPENDENT_AUXILIARIES = {"だ", "です", "らしい", "べし", "なり"}
 # The volitional and the imperative take no further ending.
 _FINAL_FORMS = {"意志推量形", "命令形"}
+# Sudachi analyzes these by their origin (すみません as すむ), but dictionaries list them whole.
+_FIXED_EXPRESSION = re.compile(
+    "(?P<relative>お(?:ばあ|じい|ば|じ|にい|ねえ)(?:さん|ちゃん))|すみません|すいません|ごめんなさい|おやすみなさい"
+    "|おかえりなさい|ごちそうさま|はじめまして|どういたしまして|(?<![^\\s、。「！？])(?:いただきます|ただいま)(?![ぁ-ん])"
+)
 _LATIN_WORD = re.compile("[A-Za-z0-9]+")
 _PARTS_OF_SPEECH: dict[str, PartOfSpeech] = {
     "固有名詞": "name",
@@ -47,11 +52,28 @@ def create_analyzer() -> Analyzer:
 def _analyze_text(text: str, tokenizer: Tokenizer, lemmatizer: JapaneseLemmatizer) -> list[Token]:
     # A character that Sudachi expands (㍿) leaves morphemes without text.
     morphemes = [morpheme for morpheme in tokenizer.tokenize(text) if morpheme.surface()]
-    return [
+    tokens = [
         _create_token(morphemes, indexes, lemmatizer)
         for indexes in _group_morphemes(morphemes)
         if any(map(str.isalnum, morphemes[indexes.start].surface()))
     ]
+    for match in _FIXED_EXPRESSION.finditer(text):
+        _join_expression(tokens, match)
+    return tokens
+
+
+def _join_expression(tokens: list[Token], match: re.Match[str]) -> None:
+    """Replace the `tokens` that span exactly `match` with one token that is its own lemma."""
+    parts = [token for token in tokens if match.start() <= token.start < match.end()]
+    if not parts or (parts[0].start, parts[-1].end) != match.span():
+        return
+    text = match.group()
+    readings = [part.reading for part in parts]
+    reading = "".join(filter(None, readings)) if all(readings) else None
+    pos: PartOfSpeech = "noun" if match["relative"] else "interjection"
+    ruby = align_furigana(text, reading) if reading else ()
+    index = tokens.index(parts[0])
+    tokens[index : index + len(parts)] = [Token(text, text, *match.span(), pos, reading, reading, ruby)]
 
 
 def _group_morphemes(morphemes: list[Morpheme]) -> Iterator[range]:
@@ -118,7 +140,8 @@ def _create_token(morphemes: list[Morpheme], indexes: range, lemmatizer: Japanes
 def _get_part_of_speech(morpheme: Morpheme) -> PartOfSpeech | None:
     if morpheme.surface()[0].isdigit() or is_misparsed_quantity(morpheme):
         return "number"
-    if morpheme.surface().isascii():
+    # A katakana word that no dictionary lists is nearly always a foreign name.
+    if morpheme.surface().isascii() or (morpheme.is_oov() and KATAKANA_WORD.fullmatch(morpheme.surface())):
         return "name"
     tag, subtag = morpheme.part_of_speech()[:2]
     return _PARTS_OF_SPEECH.get(subtag) or _PARTS_OF_SPEECH.get(tag)

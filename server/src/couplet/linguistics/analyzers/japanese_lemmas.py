@@ -13,12 +13,13 @@ from wordfreq import get_frequency_dict
 
 from couplet.linguistics.analyzers.japanese_readings import read_entry
 
+KATAKANA_WORD = re.compile("[ァ-ヴー・]+")
+
 _MIN_FREQUENCY_RATIO = 8
 _COMPOUND_FREQUENCY_SHARE = 0.02
 _UNLISTED_FREQUENCY = 5e-7
 _INFLECTING_TAGS = {"動詞", "形容詞"}
 _FUNCTION_WORD_TAGS = {"助詞", "助動詞"}
-_KATAKANA_WORD = re.compile("[ァ-ヴー・]+")
 
 
 class Lemma(NamedTuple):
@@ -48,7 +49,7 @@ class JapaneseLemmatizer:
             return Lemma(own_lemma.reading[0] + normalized_lemma.spelling[1:], own_lemma.reading)
         if normalized_lemma == own_lemma or self._is_listed(normalized_lemma):
             return normalized_lemma
-        if _KATAKANA_WORD.fullmatch(normalized_lemma.spelling):
+        if KATAKANA_WORD.fullmatch(normalized_lemma.spelling):
             return Lemma(normalized_lemma.spelling, read_entry(entry.normalized_form_morpheme()))
         # A variant that is pronounced differently (やっぱり for やはり) is a word of its own.
         return own_lemma

@@ -7,11 +7,13 @@ from itertools import islice
 from simplemma.strategies import DefaultStrategy, StreamDictionaryFactory
 
 from couplet.linguistics.frequency import get_word_frequencies
-from couplet.linguistics.languages import TargetLanguage
+from couplet.linguistics.languages import TARGET_LANGUAGES, TargetLanguage
 from couplet.linguistics.normalization import normalize_key
 
 # The frequency lists stop at one occurrence per million words.
 UNLISTED_FREQUENCY = 2e-7
+# The stream dictionaries take a tenth of the default memory and write no cache file.
+DICTIONARY_FACTORY = StreamDictionaryFactory(cache_max_size=len(TARGET_LANGUAGES))
 
 _LEMMA_CACHE_SIZE = 16_384
 _MIN_COMMON_FREQUENCY = 1e-5
@@ -22,11 +24,9 @@ class Lexicon:
     """Looks up forms; Simplemma lists one lemma per form, even for a homograph."""
 
     def __init__(self, lang: TargetLanguage) -> None:
-        # The stream dictionaries take a tenth of the default memory and write no cache file.
-        dictionary_factory = StreamDictionaryFactory()
         self._lang = lang
-        self._lemmas = dictionary_factory.get_dictionary(lang)
-        self._strategy = DefaultStrategy(dictionary_factory=dictionary_factory)
+        self._lemmas = DICTIONARY_FACTORY.get_dictionary(lang)
+        self._strategy = DefaultStrategy(dictionary_factory=DICTIONARY_FACTORY)
         self._frequencies = get_word_frequencies(lang)
         self.get_lemma = lru_cache(_LEMMA_CACHE_SIZE)(self._read_lemma)
 
@@ -41,8 +41,8 @@ class Lexicon:
 
     def get_frequency(self, form: str) -> float:
         """Return the share of `form` in running text, or 0 if it is rare."""
-        key = form if form.isascii() and form.islower() else normalize_key(form, self._lang).casefold()
-        return self._frequencies.get(key, 0.0)
+        frequency = self._frequencies.get(form)
+        return frequency or self._frequencies.get(normalize_key(form, self._lang).casefold(), 0.0)
 
     def is_more_frequent(self, form: str, base: str, min_ratio: float) -> bool:
         """Return whether `form` is over `min_ratio` times as frequent as `base`, beyond list noise."""

@@ -32,6 +32,10 @@ class Morphology:
             return [Candidate(spelling, "name")]
         return self.find_common_candidates(spelling.lower())
 
+    def is_verb(self, lemma: str) -> bool:
+        """Return whether `lemma` is the infinitive of a verb."""
+        return self._verbs.is_verb(lemma)
+
     def find_common_candidates(self, form: str) -> list[Candidate]:
         """Return the analyses of the lowercase `form` as a word other than a name."""
         if re.fullmatch(self._inflection.adverb_pattern, form):
@@ -59,6 +63,8 @@ class Morphology:
             return is_listed_name and self._lexicon.is_more_frequent(form, listed_lemma, 20)
         if is_capital_distinctive or is_listed_name:
             return True
+        if re.fullmatch(self._inflection.adverb_pattern, form):
+            return False
         is_inflected = self._lexicon.guess_lemma(form).lower() != form
         return not (is_inflected or self._verbs.find_enclitic_candidates(form) or self._find_compounds(form))
 

@@ -4,10 +4,11 @@ import re
 from collections.abc import Callable
 
 from couplet.linguistics.analyzers.candidates import Candidate
-from couplet.linguistics.analyzers.inflection import Inflection
+from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.verbs import MIN_COMMON_VERB_FREQUENCY
 
+_FEMININES = SuffixRules({"(?<=nt|st|od)": "e in", "oog": "oge"})
 _MIN_RELIABLE_STEM_LENGTH = 4
 _MIN_ADJECTIVE_LENGTH = 3
 
@@ -93,6 +94,8 @@ class NominalFinder:
             for feminine in feminines:
                 if listed_lemma in self._inflection.adjective_bases.apply(feminine):
                     return feminine
+            if self._is_lemma(form, listed_lemma):
+                return form
             if self._lexicon.get_frequency(listed_lemma):
                 return listed_lemma.lower()
             # The lexicon files some common words under a rare or obsolete one.
@@ -105,6 +108,16 @@ class NominalFinder:
             return max(singulars, key=self._lexicon.get_frequency)
         guessed_lemma = listed_lemma or self._lexicon.guess_lemma(form).lower()
         return form if self._is_verb(guessed_lemma) else guessed_lemma
+
+    def _is_lemma(self, form: str, listed_lemma: str) -> bool:
+        """Return whether `form` is a lemma although the lexicon files it under the rarer `listed_lemma`."""
+        if not self._lexicon.is_more_frequent(form, listed_lemma, 3):
+            return False
+        # Dutch god is filed under its feminine, and Swedish kurs as the genitive of kur.
+        if listed_lemma in _FEMININES.apply(form):
+            return True
+        plurals = filter(self._lexicon.get_frequency, self._inflection.plurals.apply(form))
+        return form in map(self._lexicon.get_lemma, plurals)
 
     def _is_singular_of(self, singular: str, form: str) -> bool:
         frequency, form_frequency = map(self._lexicon.get_frequency, (singular, form))

@@ -7,7 +7,7 @@ from morfeusz2 import Morfeusz
 
 from couplet.linguistics.analyzers.candidates import Candidate, Tag
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.frequency import get_word_frequencies
 from couplet.linguistics.tokens import Analyzer
@@ -22,9 +22,10 @@ _SYNTAX = Syntax(
         "preposition": "w z na do o od po za przez dla przy bez u pod nad przed",
         "finite": "ma,mam,mamy,mają>mieć",
         "determiner": "wszyscy,wszystkie,wszystkich>wszyscy wszystko",
-        "adverb": "dziś dzisiaj jutro wczoraj kiedyś gdzieś mniej>mało więcej>dużo",
+        "adverb": "dziś dzisiaj jutro wczoraj kiedyś gdzieś razem mniej>mało więcej>dużo",
         "interjection": "dziękuję cześć",
     },
+    collocations=[Collocation({"finite": "je>jeść"}, after="on|ona|nie", before="śniadanie|obiad|kolację")],
     roles={"copula": "być zostać"},
     transitions={"noun": {"noun": 0.8}, "adjective": {"noun": 2.5}},
 )
@@ -49,6 +50,7 @@ _WORD_CLASS_WEIGHTS = {
     "fin": 3,
     "praet": 3,
 }
+_INITIAL_IMPERATIVE_FACTOR = 100
 _RARE_FEATURE = "voc"
 
 
@@ -71,7 +73,14 @@ class _PolishMorphology:
         if not analyses or "-" in spelling:
             return [Candidate(spelling, "name" if spelling[0].isupper() else "unknown")]
         name_weight = 10 if is_capital_distinctive else 0.1
-        return [
+        # An imperative usually starts its sentence, where it looks like a surname.
+        is_sentence_start = spelling[0].isupper() and not is_capital_distinctive
+        imperatives = [
+            Candidate(analysis.lemma, "finite", self._weigh(analysis) * _INITIAL_IMPERATIVE_FACTOR)
+            for analysis in analyses
+            if is_sentence_start and analysis.word_class == "impt"
+        ]
+        return imperatives + [
             Candidate(analysis.lemma, "name", self._weigh(analysis) * name_weight)
             if analysis.is_name
             else Candidate(analysis.lemma, _TAGS.get(analysis.word_class, "unknown"), self._weigh(analysis))

@@ -3,7 +3,7 @@
 from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Morphology
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
 _SYNTAX = Syntax(
@@ -21,17 +21,31 @@ _SYNTAX = Syntax(
         "preposition": "a? de em por para pra com sem sob sobre entre até desde contra após",
         "conjunction": "e ou mas nem que se porque quando como embora enquanto pois onde",
         "adverb": """não sim muito mais menos tão já também sempre nunca aqui ali aí lá agora hoje ontem
-            amanhã antes depois logo então assim bem quase ainda só apenas talvez""",
-        "number": "dois,duas>dois três quatro cinco seis sete oito nove dez vinte trinta cem mil",
+            amanhã antes depois logo então assim bem quase ainda só apenas talvez cadê""",
+        "number": """zero dois,duas>dois três quatro cinco seis sete oito nove dez onze doze treze
+            catorze quinze vinte trinta quarenta cinquenta sessenta setenta oitenta noventa cem mil""",
         "adjective": "primeira,primeiras>primeiro última,últimas>último próxima,próximas>próximo",
+        "name": "maria>Maria brasil>Brasil europa>Europa frança>França japão>Japão",
         "interjection": "olá oi tchau adeus",
-        "finite": "é,são>ser há>haver quer>querer como>comer?",
+        "finite": "é,são>ser há>haver quer>querer como>comer? li>ler",
     },
     extra_analyses={
         "adverb": "fora cerca mal",
         "preposition": "segundo",
         "interjection": "obrigado,obrigada>obrigado",
     },
+    collocations=[
+        # Ir and ser share their preterite, and only ir takes a destination or an infinitive.
+        Collocation(
+            {"finite": "fui,foste,foi,fomos,foram>ir"},
+            after="aonde",
+            before=r"aos?|às?|até|para|pr[ao]|embora|lá|(?!qualquer|mulher|líder|super|popular|regular)\w*[aei]r",
+        ),
+        Collocation({"noun": "comida"}, after="a|da|de|sua|minha|uma|muita|sem|com"),
+    ],
+    number_pattern=(
+        "dez[aeo](?:sseis|ssete|ito|nove)|(?:duz|trez|quinh|(?:quatro|seis|sete|oito|nove)c)ent[oa]s"
+    ),
     roles={
         "degree_adverb": "tão",
         "auxiliary": "ter haver",

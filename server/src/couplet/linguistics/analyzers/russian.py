@@ -10,12 +10,14 @@ from pymorphy3.analyzer import Parse
 
 from couplet.linguistics.analyzers.candidates import Candidate, Tag
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger, create_token
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger, create_token
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.frequency import get_word_frequencies
 from couplet.linguistics.normalization import normalize_key
 from couplet.linguistics.tokens import Analyzer, Token
 
+# These are not short adjectives to a learner, even as the predicate.
+_INVARIABLE_ADVERBS = "уже потом больше меньше хорошо конечно точно действительно возможно дальше позже"
 _SYNTAX = Syntax(
     lang="ru",
     word_pattern=compile_hyphen_splitting_pattern(
@@ -24,14 +26,20 @@ _SYNTAX = Syntax(
     closed_words={
         "pronoun": "это всё все его её их",
         "preverbal_pronoun": "я ты он она мы вы они",
-        "adverb": "уже потом больше меньше хорошо конечно точно действительно",
-        "adjective": "должен,должна,должно,должны>должен рад,рада,рады>рад",
+        "adverb": _INVARIABLE_ADVERBS,
+        "adjective": """должен,должна,должно,должны>должен рад,рада,рады>рад
+            уверен,уверена,уверены>уверенный""",
         "noun": """г,гг>год ч>час мин>минута руб>рубль шт>штука ул>улица тыс>тысяча км>километр см>сантиметр
             кг>килограмм мг>миллиграмм мл>миллилитр деньги,денег,деньгам,деньгами,деньгах>деньги""",
         "finite": "есть>быть кажется>казаться значит>значить",
         "infinitive": "есть?",
         "interjection": "спасибо привет пожалуйста",
     },
+    collocations=[
+        Collocation({"finite": "еду>ехать лечу>лететь"}, before="во?|на|к|домой|туда"),
+        Collocation({"finite": "села>сесть"}, after="я|ты|она", before="на|в|за|рядом"),
+        Collocation({"finite": "стоит>стоять"}, before="на|в|у|перед|под|рядом|около|возле|там|здесь"),
+    ],
     roles={"copula": "быть", "modal": "хотеть мочь любить"},
     transitions={"noun": {"noun": 0.7}, "preverbal_pronoun": {"noun": 0.3, "adjective": 0.5}},
 )
@@ -78,6 +86,8 @@ def _analyze(morphology: MorphAnalyzer, tagger: Tagger, text: str) -> list[Token
 
 @lru_cache(maxsize=1024)
 def _find_short_adjective(morphology: MorphAnalyzer, adverb: str) -> Candidate | None:
+    if adverb in _INVARIABLE_ADVERBS.split():
+        return None
     parses = morphology.parse(adverb)
     predicate_score = sum(parse.score for parse in parses if parse.tag.POS in {"ADJS", "PRED"})
     adjective = next((parse for parse in parses if parse.tag.POS == "ADJS"), None)
@@ -91,8 +101,13 @@ def _find_candidates(
 ) -> list[Candidate]:
     frequencies = get_word_frequencies("ru")
     unstressed_spelling = spelling.replace("\u0301", "") or spelling
+    parses = morphology.parse(unstressed_spelling)
+    is_unlisted = not parses[0].is_known and normalize_key(spelling, "ru") not in frequencies
+    if is_unlisted and spelling.istitle() and "-" not in spelling:
+        # The paradigm that pymorphy3 guesses for a foreign name is usually wrong.
+        return [Candidate(unstressed_spelling, "name")]
     weights: defaultdict[tuple[str, Tag], float] = defaultdict(float)
-    for parse in morphology.parse(unstressed_spelling):
+    for parse in parses:
         tag = _get_tag(parse, spelling, is_capital_distinctive)
         lemma = parse.normal_form
         frequency = frequencies.get(normalize_key(lemma, "ru"), UNLISTED_FREQUENCY)

@@ -3,7 +3,7 @@
 from couplet.linguistics.analyzers.inflection import Inflection, SuffixRules
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.analyzers.morphology import Morphology
-from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.tagger import Collocation, Syntax, Tagger
 from couplet.linguistics.tokens import Analyzer
 
 _SYNTAX = Syntax(
@@ -23,14 +23,17 @@ _SYNTAX = Syntax(
         "conjunction": "y e o u ni pero sino que si porque aunque cuando mientras pues como donde",
         "adverb": """no sí muy más menos tan ya también tampoco siempre nunca aquí allí ahí allá acá ahora
             hoy ayer antes después luego entonces así bien casi todavía aún además apenas mucho dónde cómo
-            cuándo quizá quizás lejos dentro incluso jamás""",
-        "number": """dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte treinta
-            cuarenta cincuenta cien mil""",
-        "interjection": "gracias hola adiós ay oh eh",
-        "adjective": """gran>grande buen>bueno san>santo primer,primera,primeras>primero
+            cuándo quizá quizás lejos dentro incluso jamás acerca""",
+        "number": """cero dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince
+            veinte treinta cuarenta cincuenta sesenta setenta ochenta noventa cien mil""",
+        "name": "maría>María pablo>Pablo laura>Laura carmen>Carmen teresa>Teresa jesús>Jesús japón>Japón",
+        "interjection": "gracias hola adiós ay oh eh ojalá",
+        "adjective": """gran>grande buen,buena,buenos,buenas>bueno san>santo primer,primera,primeras>primero
             tercer,tercera>tercero última,últimas>último misma,mismas>mismo""",
         "finite": """he,ha,has,han,hay>haber hace>hacer dime,dile,dinos>decir dame,dale,danos>dar
-            vete,vámonos>ir es>ser como>comer?""",
+            vete,vámonos>ir es>ser como>comer? venga,vengan,vengas,vengo>venir pido>pedir supe>saber
+            date>dar hazlo,hazla,hazme>hacer ponte,ponlo>poner""",
+        "participle": "sido>ser",
     },
     extra_analyses={
         "preposition": "entre sobre bajo",
@@ -38,6 +41,20 @@ _SYNTAX = Syntax(
         "adverb": "fuera cerca mal solo tanto tarde mañana temprano",
         "finite": "vino>venir ven>venir haz>hacer sal>salir pon>poner ten>tener sé>saber di>decir",
     },
+    collocations=[
+        # Ir and ser share their preterite, and only ir takes a destination or a reflexive pronoun.
+        Collocation(
+            {"finite": "fui,fuiste,fue,fuimos,fuisteis,fueron>ir"},
+            after="[mts]e|nos|os|ad[oó]nde",
+            before="al?|hacia|hasta|all[íá]",
+        ),
+        Collocation({"finite": "ve>ir"}, before="al|hacia|por"),
+        Collocation({"finite": "fuiste,fuimos,fuisteis>ser"}, before="tú|nosotros|muy|tan|el|la|una?"),
+        Collocation({"finite": "mira>mirar"}, after="", before="al?|hacia|est[oea]|es[oea]|el|la|los|las"),
+        Collocation({"finite": "fuera>ser"}, after="si|ojalá|que|aunque"),
+        Collocation({"noun": "ganas>gana"}, before="de"),
+    ],
+    number_pattern=r"(?:dieci|veinti)\w+|(?:dos|tres|cuatro|seis|sete|ocho|nove)cient[oa]s|quinient[oa]s",
     roles={
         "degree_adverb": "muy tan",
         "state_copula": "estar",

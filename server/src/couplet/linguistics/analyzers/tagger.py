@@ -1,9 +1,10 @@
 """Selects one candidate per word from its neighbours, with the Viterbi algorithm."""
 
+import re
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import lru_cache
-from typing import Literal
+from typing import Literal, NamedTuple
 
 import regex
 
@@ -74,24 +75,47 @@ _CLAUSE_END_FACTORS: Mapping[Context, float] = dict.fromkeys(
 
 
 @dataclass(frozen=True)
+class Collocation:
+    """Analyses that replace all others next to certain words.
+
+    `words` is a table for `parse_word_table`. `after` and `before` are patterns of the previous and
+    of the next word in the clause, in lowercase; one match is enough.
+    """
+
+    words: Mapping[Tag, str]
+    after: str | None = None
+    before: str | None = None
+
+    def matches_context(self, words: Sequence[Word], index: int) -> bool:
+        """Return whether a neighbour of `words[index]` matches; a missing neighbour is an empty string."""
+        previous_form = words[index - 1].spelling.lower() if index > 0 else ""
+        next_form = words[index + 1].spelling.lower() if index + 1 < len(words) else ""
+        return any(
+            pattern is not None and re.fullmatch(pattern, form)
+            for pattern, form in ((self.after, previous_form), (self.before, next_form))
+        )
+
+
+@dataclass(frozen=True)
 class Syntax:
     """What the tagger knows about a language.
 
     `closed_words` and `extra_analyses` are tables for `parse_word_table`. The first replaces the
     candidates of its forms; the second adds to them. `roles` lists lemmas, separated by
-    spaces. `transitions` overrides single factors.
+    spaces. `transitions` overrides single factors. `number_pattern` matches the number words.
     """
 
     lang: str
     closed_words: Mapping[Tag, str] = field(default_factory=dict)
     extra_analyses: Mapping[Tag, str] = field(default_factory=dict)
+    collocations: Sequence[Collocation] = ()
+    number_pattern: str | None = None
     roles: Mapping[Role, str] = field(default_factory=dict)
     transitions: Transitions = field(default_factory=dict)
     word_pattern: regex.Pattern[str] = WORD_PATTERN
 
 
-@dataclass(frozen=True, slots=True)
-class _Path:
+class _Path(NamedTuple):
     score: float
     candidate: Candidate | None = None
     previous: "_Path | None" = None
@@ -105,6 +129,10 @@ class Tagger:
         self._find_open_candidates = find_candidates
         self._closed_words = parse_word_table(syntax.closed_words)
         self._extra_analyses = parse_word_table(syntax.extra_analyses)
+        self._collocations: dict[str, list[tuple[Collocation, list[Candidate]]]] = {}
+        for collocation in syntax.collocations:
+            for form, candidates in parse_word_table(collocation.words).items():
+                self._collocations.setdefault(form, []).append((collocation, candidates))
         self._roles: dict[str, Context] = {
             lemma: role for role, lemmas in syntax.roles.items() for lemma in lemmas.split()
         }
@@ -139,6 +167,8 @@ class Tagger:
             return [Candidate(form, "unknown")]
         if form in self._closed_words:
             return self._closed_words[form]
+        if self._syntax.number_pattern and re.fullmatch(self._syntax.number_pattern, form):
+            return [Candidate(form, "number")]
         candidates = self._find_open_candidates(spelling, is_capital_distinctive)
         total_weight = sum(candidate.weight for candidate in candidates)
         return [
@@ -148,15 +178,21 @@ class Tagger:
 
     def _select_candidates(self, words: list[Word]) -> list[Candidate]:
         paths: dict[Context, _Path] = {"clause_start": _Path(1.0)}
-        for word in words:
-            candidates = self._get_candidates(word.spelling, word.is_capital_distinctive)
-            paths = self._extend_paths(paths, candidates)
+        for index in range(len(words)):
+            paths = self._extend_paths(paths, self._get_candidates_in_context(words, index))
         path = paths[max(paths, key=lambda key: paths[key].score * _CLAUSE_END_FACTORS.get(key, 1))]
         selected = []
         while path.candidate and path.previous:
             selected.append(path.candidate)
             path = path.previous
         return selected[::-1]
+
+    def _get_candidates_in_context(self, words: list[Word], index: int) -> list[Candidate]:
+        word = words[index]
+        for collocation, candidates in self._collocations.get(word.spelling.lower(), ()):
+            if collocation.matches_context(words, index):
+                return candidates
+        return self._get_candidates(word.spelling, word.is_capital_distinctive)
 
     def _extend_paths(self, paths: dict[Context, _Path], candidates: list[Candidate]) -> dict[Context, _Path]:
         # Dividing by the best score keeps the product of a long clause from underflowing.

@@ -10,6 +10,7 @@ from collections.abc import Iterator
 from couplet.linguistics.analyzers.candidates import Candidate, Tag
 from couplet.linguistics.analyzers.lexicon import UNLISTED_FREQUENCY, Lexicon
 from couplet.linguistics.analyzers.tagger import Syntax, Tagger
+from couplet.linguistics.analyzers.verbs import MIN_COMMON_VERB_FREQUENCY
 from couplet.linguistics.analyzers.words import compile_hyphen_splitting_pattern
 from couplet.linguistics.normalization import convert_to_lowercase
 from couplet.linguistics.tokens import Analyzer
@@ -20,12 +21,15 @@ _SYNTAX = Syntax(
     closed_words={
         "determiner": "bir bu şu her bazı hiçbir birkaç",
         "pronoun": """ben bana,beni,benim,bende,benden>ben sen sana,seni,senin,sende,senden>sen o
-            ona,onu,onun,onda,ondan>o biz siz onlar ne kim bunu,buna,bunun,bunda,bundan>bu""",
+            ona,onu,onun,onda,ondan>o biz siz ne kim bunu,buna,bunun,bunda,bundan>bu
+            onlar,onları,onlara,onların,onlarla,onlardan>onlar onunla>o""",
         "conjunction": "ve veya ama fakat çünkü ki de da ile eğer",
-        "particle": "sayesinde mi mı mu mü değil için gibi kadar göre diye",
-        "adverb": "burada orada nerede çok daha en şimdi hiç artık sonra önce nasıl neden işte bile yine",
-        "adjective": "var,vardı,vardır,varsa>var yok,yoktu,yoktur>yok",
-        "number": "iki üç dört beş altı sekiz dokuz on yirmi",
+        "particle": "idi sayesinde mi mı mu mü değil için gibi kadar göre diye",
+        "adverb": """burada orada nerede buraya oraya oradan buradan nereye nereden neredesin,neredeyim>nerede
+            çok daha en şimdi hiç artık sonra önce nasıl neden işte bile yine""",
+        "adjective": "var,vardı,vardır,varsa,varmış>var yok,yoktu,yoktur>yok aç,açım>aç geç kaç",
+        "number": "iki üç dört beş altı sekiz dokuz on yirmi otuz kırk elli altmış yetmiş seksen doksan",
+        "name": "ayşe>Ayşe",
         "interjection": "evet hayır merhaba lütfen tamam teşekkürler",
     },
     # The verb ends a Turkish clause, and nouns follow each other freely.
@@ -53,17 +57,18 @@ _CASE = "(?:(?:Y|n)(?:A|I)|n?DAn?|n?In|YlA|n?CA)"
 _NOUN_ENDING = f"(?:lAr)?(?:I?[mn](?:Iz)?|s?I)?{_CASE}?(?:ki(?:lAr)?{_CASE}?)?{_COPULA}"
 _NOUN_SUFFIXES = _compile_suffixes(_NOUN_ENDING)
 _VERB_SUFFIXES = _compile_suffixes(
-    "(?:YAbil|YIver|YA?m[aeıiuü])?(?:YAbil)?(?:"
+    "(?:YAbil|YIver|(?:YA)?m[aeıiuü])?(?:YAbil)?(?:"
     f"(?:DI|sA){_PERSON}?{_COPULA}|(?:I?yor|mIş|YACAK|(?:A|I)?r|z|mAlI|mAktA){_COPULA}"
     f"|(?:mAK?|DIK|YACAK|YAn|mIş){_NOUN_ENDING}|YIş(?!DI|mIş){_NOUN_ENDING}"
-    "|YArAk|YIp|YIncA|mAdAn|mAksIzIn|DIkçA|YAlIm|YAyIm|YIn(?:Iz)?|sIn(?:lAr)?|sAnA|)"
+    "|YArAk|YIp|YIncA|mAdAn|mAksIzIn|DIkçA|YAlIm|YAyIm|YIn(?:Iz)?|sIn(?:lAr)?|sAnA|(?<=m[ae])(?:m|yIz)|)"
 )
 _VOICE_SUFFIXES = _compile_suffixes("(?:I?[lnş]|DIr|Ar|Ir|I?t|lA[nş]?)*")
 _PASSIVE_SUFFIX = _compile_suffixes("(?:I?l|I?n(?:Il)?)$")
 _DERIVATIONAL_SUFFIXES = _compile_suffixes("(?:lIk|lI|sIz|CI|sAl|y?ICI)+")
-_UNAMBIGUOUS_VERB_SUFFIX = _compile_suffixes("I?yor|mIş|mAK|mAy|y?ACAK|DIğI|y?ArAk")
+_UNAMBIGUOUS_VERB_SUFFIX = _compile_suffixes("I?yor|mIş|mAK|mAy|y?ACAK|mAz|DIğI|y?ArAk")
 _PAST_COPULA = _compile_suffixes("DI(?!r)|mIş|sA")
 _ABSTRACT_NOUN = _compile_suffixes(".{3,}lIk")
+_NOUN_ONLY_ENDINGS = ("lar", "ler", "da", "de", "ta", "te", "dan", "den", "tan", "ten")
 _DEVOICED_CONSONANTS = {"b": "p", "c": "ç", "d": "t", "ğ": "k", "g": "k"}
 _MIN_STEM_LENGTH = 2
 _MIN_COMPOUND_LENGTH = 6
@@ -85,10 +90,22 @@ class _TurkishMorphology:
         if is_capital_distinctive and root in {None, form}:
             return [Candidate(spelling, "name")]
         candidates = [*self._find_nouns(form, root), *self._find_verbs(form, root)]
+        if root and self._is_verb_only(root):
+            if root == form:
+                return [Candidate(_form_infinitive(root), "finite")]
+            candidates = [item for item in candidates if item.lemma != root] or candidates
         if not candidates:
             is_name = spelling[0].isupper() and not root
             return [Candidate(spelling, "name") if is_name else Candidate(root or form, "unknown")]
         return [max(candidates, key=lambda candidate: candidate.weight)]
+
+    def _is_verb_only(self, root: str) -> bool:
+        """Return whether `root` is a common verb that takes no case or plural ending."""
+        verb_frequency = self._lexicon.get_frequency(_form_infinitive(root))
+        if verb_frequency < MIN_COMMON_VERB_FREQUENCY:
+            return False
+        noun_frequency = sum(self._lexicon.get_frequency(root + ending) for ending in _NOUN_ONLY_ENDINGS)
+        return verb_frequency > 3 * noun_frequency
 
     def _find_nouns(self, form: str, root: str | None) -> Iterator[Candidate]:
         # Some roots lose their last vowel before a suffix, as in burun, burnu.
@@ -128,6 +145,9 @@ class _TurkishMorphology:
 
     def _find_verbs(self, form: str, root: str | None) -> Iterator[Candidate]:
         for stem, suffixes in _split_suffixes(form, _VERB_SUFFIXES):
+            if not form.startswith(stem) and stem[-1] in "pçk":
+                # Of the final consonants of verb stems, only t is voiced before a vowel.
+                continue
             frequency = self._get_verb_frequency(stem)
             if root and stem.startswith(root) and _VOICE_SUFFIXES.fullmatch(stem, len(root)):
                 lemma_stem = self._remove_voice_suffixes(stem, root)
@@ -139,6 +159,9 @@ class _TurkishMorphology:
                 lemma_stem = stem
                 is_verb = bool(_UNAMBIGUOUS_VERB_SUFFIX.match(suffixes))
                 weight = frequency or is_verb * UNLISTED_FREQUENCY / len(stem)
+                if stem.endswith("ed"):
+                    # A compound of etmek, such as hissetmek, voices its t before a vowel.
+                    lemma_stem = f"{stem[:-1]}t"
             # A listed word that merely ends like an aorist, such as yer, is not one.
             if root == form and len(suffixes) == 1:
                 continue

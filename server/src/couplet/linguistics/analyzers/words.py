@@ -1,6 +1,6 @@
 """Splits text into words in the languages that put spaces between them."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 import regex
 
@@ -15,12 +15,12 @@ WORD_PATTERN = regex.compile(rf"{NUMBER}|{LETTERS}(?:(?:{APOSTROPHE}|{HYPHEN}){L
 
 _SENTENCE_BOUNDARY = regex.compile(r"[.!?…:¿¡\"“„«(\[♪>\u2013\u2014]|\s-")
 _CLAUSE_BOUNDARY = regex.compile(r"[,;.!?…:¿¡()\[\]\u2013\u2014\u060c\u061f]")
+_ABBREVIATED_TITLES = frozenset({"Mr", "Mrs", "Ms", "Dr", "Dra", "Prof", "Sr", "Sra", "Srta", "Sig"})
 _MIN_TITLE_WORD_COUNT = 4
 _MIN_TITLE_CAPITAL_SHARE = 0.75
 
 
-@dataclass(frozen=True, slots=True)
-class Word:
+class Word(NamedTuple):
     """A word before analysis.
 
     `is_capital_distinctive` is true when neither the start of a sentence nor a text in title case
@@ -56,6 +56,8 @@ def split_words(text: str, word_pattern: regex.Pattern[str]) -> list[Word]:
     words: list[Word] = []
     for match in matches:
         separator = text[words[-1].end : match.start()] if words else "."
+        if separator == ". " and words[-1].text in _ABBREVIATED_TITLES:
+            separator = " "
         is_capitalized = match.group()[0].isupper() and not is_title
         words.append(
             Word(
