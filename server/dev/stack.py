@@ -68,6 +68,9 @@ def run_stack(
             prepare_database()
         commands = [*map(build_worker_command, Queue), build_api_command(port, host)]
         processes = [stack.enter_context(run_process(command, {})) for command in commands]
+        # On exit every process is signalled before the first is awaited, so that they stop together.
+        for process in processes:
+            stack.callback(process.terminate)
         while all(process.poll() is None for process in processes):
             time.sleep(0.5)
     raise CoupletError("process_exited", "The API or a worker exited")
