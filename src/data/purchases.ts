@@ -5,6 +5,7 @@ import { useServices } from '@/src/services/services';
 
 import { ACCOUNT_QUERY_KEY, type Account } from './account';
 import { getData } from './apiClient';
+import { refreshQueries } from './refreshQueries';
 import { useApi } from './useApi';
 
 export function usePlans() {
@@ -24,7 +25,7 @@ export function useSubmitPurchase() {
       (account) => account && { ...account, entitlement },
     );
     // The quota limits depend on the tier.
-    await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    await refreshQueries(queryClient, ACCOUNT_QUERY_KEY);
     return entitlement;
   };
 }

@@ -4,12 +4,13 @@ import { MINUTE_MS } from '@/src/utils/clock';
 
 import { ACCOUNT_QUERY_KEY } from './account';
 import { ApiError } from './apiError';
+import { refreshQueries } from './refreshQueries';
 
 export function createQueryClient(gcTime?: number): QueryClient {
   // A 402 means that the cached entitlement or quota is out of date.
   const onError = (error: Error) => {
     if (error instanceof ApiError && error.status === 402) {
-      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      void refreshQueries(queryClient, ACCOUNT_QUERY_KEY);
     }
   };
 

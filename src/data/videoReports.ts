@@ -8,6 +8,7 @@ import { getUserStorageKey, readStoredValue, writeStoredValue } from '@/src/stor
 
 import type { ApiClient } from './apiClient';
 import { ApiError } from './apiError';
+import { refreshQueries } from './refreshQueries';
 import { useApi } from './useApi';
 
 const REPORT_QUEUE_QUERY_KEY = ['videoReportQueue'];
@@ -66,7 +67,7 @@ export function useUnavailableReport(videoId: string, playerErrorCode: number | 
 
   useEffect(() => {
     void writeStoredValue(getReportKey(userId, videoId), { videoId, playerErrorCode }).then(() =>
-      queryClient.invalidateQueries({ queryKey: REPORT_QUEUE_QUERY_KEY }),
+      refreshQueries(queryClient, REPORT_QUEUE_QUERY_KEY),
     );
   }, [queryClient, userId, videoId, playerErrorCode]);
 }
