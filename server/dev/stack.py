@@ -53,7 +53,7 @@ def check_services(runtime: Runtime) -> None:
 def run_stack(
     host: str = "127.0.0.1",
     port: int = 8000,
-    temporary: Annotated[bool, typer.Option(help="Use a new demo database and drop it on exit.")] = False,
+    temporary: Annotated[bool, typer.Option(help="Use a new demo database, and never YouTube.")] = False,
 ) -> None:
     """Run the API and one worker per queue until one of them exits or the command is interrupted."""
     check_port(host, port)
@@ -64,6 +64,7 @@ def run_stack(
             os.environ["DATABASE_URL"] = stack.enter_context(create_temporary_database())
             os.environ["MEDIA_DIRECTORY"] = stack.enter_context(TemporaryDirectory())
             os.environ["REDIS_KEY_PREFIX"] = f"couplet-temporary-{uuid4().hex}"
+            os.environ["DEV_LOCAL_VIDEOS_ONLY"] = "true"
             stack.callback(delete_redis_keys, create_dev_runtime())
             prepare_database()
         commands = [*map(build_worker_command, Queue), build_api_command(port, host)]

@@ -12,6 +12,7 @@ from dev.demo.video_loading import load_local_videos
 from dev.stand_ins.language_model import DemoLanguageModel
 from dev.stand_ins.mailer import LogMailer
 from dev.stand_ins.mailer import router as mailer_router
+from dev.stand_ins.offline_video_source import OfflineVideoSource
 from dev.stand_ins.player import router as player_router
 from dev.stand_ins.receipt_verifier import FakeReceiptVerifier
 from dev.stand_ins.speech_recognizer import DemoSpeechRecognizer
@@ -27,6 +28,7 @@ class DevSettings(Settings):
     curator_emails: str = "curator@example.com"
     max_sign_in_requests_per_address_per_hour: int = 100_000
     dev_video_directory: DirectoryPath | None = None
+    dev_local_videos_only: bool = False
 
 
 def create_dev_runtime() -> Runtime:
@@ -37,7 +39,8 @@ def create_dev_runtime() -> Runtime:
     providers.speech_recognizer = providers.speech_recognizer or DemoSpeechRecognizer()
     providers.receipt_verifier = FakeReceiptVerifier()
     video_directories = [path for path in (VIDEO_DIRECTORY, settings.dev_video_directory) if path]
-    providers.video_source = CopyingVideoSource(video_directories, providers.video_source)
+    remote_source = OfflineVideoSource() if settings.dev_local_videos_only else providers.video_source
+    providers.video_source = CopyingVideoSource(video_directories, remote_source)
     return create_runtime(settings, providers)
 
 
