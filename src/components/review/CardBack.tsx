@@ -42,6 +42,6 @@ export function CardBack({ card: { word, context } }: { card: ReviewCard }) {
 
 const styles = StyleSheet.create({
   answer: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.margin },
-  divider: { marginVertical: spacing.md },
+  divider: { marginVertical: spacing.sm },
   note: { marginTop: spacing.sm, padding: spacing.md },
 });

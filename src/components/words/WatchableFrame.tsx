@@ -8,8 +8,10 @@ import { formatTimestamp } from '@/src/utils/formatTimestamp';
 
 import { ContextFrame } from './ContextFrame';
 
-/** Leaves room for the word and its meaning on a short screen. */
 const MAX_WINDOW_HEIGHT_RATIO = 0.26;
+/** On a short screen the frame shrinks to leave this much for the word, its meaning and its sentence. */
+const RESERVED_HEIGHT = 480;
+const MIN_HEIGHT = 88;
 
 type Props = { context: WordContext; onWatch: () => void };
 
@@ -17,7 +19,12 @@ type Props = { context: WordContext; onWatch: () => void };
 export function WatchableFrame({ context, onWatch }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const height = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
+  const availableHeight = Math.min(
+    windowHeight * MAX_WINDOW_HEIGHT_RATIO,
+    windowHeight - RESERVED_HEIGHT,
+  );
+  const height = Math.max(availableHeight, MIN_HEIGHT);
 
   return (
     <Touchable accessibilityHint={context.videoTitle} onPress={onWatch}>
