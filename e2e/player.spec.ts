@@ -15,6 +15,7 @@ import {
   getTargetLine,
   getWord,
   openLine,
+  openPlayerOptions,
   openVideo,
   recordLineChanges,
   tapWord,
@@ -101,7 +102,7 @@ test('acceptance 8: a saved word is highlighted in a later cue, in the chosen st
     SAVED_COLOR,
   );
 
-  await getButton(page, 'Player options').click();
+  await openPlayerOptions(page);
   await getButton(page, 'Size and highlights').click();
   await page.getByRole('radio', { name: 'Underline' }).click();
   await getButton(page, 'Back').click();

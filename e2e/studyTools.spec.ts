@@ -10,6 +10,7 @@ import {
   getVideoElement,
   getWord,
   openLine,
+  openPlayerOptions,
   openVideo,
   tapWord,
 } from './support/player';
@@ -58,7 +59,7 @@ test('speed, auto-pause and the timing offset apply and survive a restart', asyn
   await openLine(page, await signIn(), MARKET, 1);
   await getButton(page, 'Speed: 1×').click();
   await getSwitch(page, 'Auto-pause').click();
-  await getButton(page, 'Player options').click();
+  await openPlayerOptions(page);
   await getButton(page, 'Show subtitles later').click();
   await expect(page.getByText('+0.25 s')).toBeVisible();
   // The second line now starts after the paused position. The wait also covers the database write.
@@ -93,7 +94,7 @@ test('reading aids show furigana above the words', async ({ page, signIn }) => {
   );
   await expect(getTargetLine(page)).not.toContainText('きょうと');
 
-  await getButton(page, 'Player options').click();
+  await openPlayerOptions(page);
   await page.getByRole('radio', { name: 'All words' }).click();
 
   await expect(getWord(page, '京都')).toContainText('きょうと');

@@ -68,12 +68,17 @@ test('discover: loading, error and empty catalog', async ({ page, signIn }) => {
   await captureWithText(page, 'No videos for this language', 'discover-empty');
 });
 
-test('discover: Arabic interface', async ({ page, signIn }) => {
-  await signIn({ settings: { interfaceLang: 'ar' } });
-  await page.goto('/');
-  await expect(page.getByTestId('video-card').first()).toBeVisible();
-  await captureScreen(page, 'discover-arabic');
-});
+for (const [name, interfaceLang] of [
+  ['arabic', 'ar'],
+  ['german', 'de'],
+] as const) {
+  test(`discover: ${name} interface`, async ({ page, signIn }) => {
+    await signIn({ settings: { interfaceLang } });
+    await page.goto('/');
+    await expect(page.getByTestId('video-card').first()).toBeVisible();
+    await captureScreen(page, `discover-${name}`);
+  });
+}
 
 test('known words', async ({ page, signIn }) => {
   await signIn();

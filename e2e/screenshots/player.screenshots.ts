@@ -11,6 +11,7 @@ import {
   getTargetLine,
   getWord,
   openLine,
+  openPlayerOptions,
   openVideo,
   TRACKS_URL,
 } from '../support/player';
@@ -69,7 +70,7 @@ test('player: study tools', async ({ page, signIn }) => {
   await getButton(page, 'Play').click();
   await captureScreen(page, 'player-hidden-translation');
 
-  await getButton(page, 'Player options').click();
+  await openPlayerOptions(page);
   await getButton(page, 'Show subtitles later').click();
   await captureScreen(page, 'player-options');
 

@@ -21,6 +21,7 @@ type Variant = { videoId?: string; settings?: Partial<Settings>; size?: [number,
 const VARIANTS: Record<string, Variant> = {
   japanese: { videoId: 'demo-ja-001', settings: { targetLang: 'ja' } },
   arabic: { videoId: 'demo-ar-001', settings: { targetLang: 'ar', interfaceLang: 'ar' } },
+  german: { settings: { interfaceLang: 'de' } },
   small: { size: [320, 568], settings: { interfaceLang: 'de' } },
   landscape: { size: [844, 390] },
 };

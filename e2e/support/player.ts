@@ -97,6 +97,12 @@ export async function longPressWord(page: Page, word: string): Promise<void> {
   await getWord(page, word).click({ delay: LONG_PRESS_MS });
 }
 
+/** Waits for the sheet to slide in, since Playwright would scroll to a control that is still outside. */
+export async function openPlayerOptions(page: Page): Promise<void> {
+  await getButton(page, 'Player options').click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.95 });
+}
+
 export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
