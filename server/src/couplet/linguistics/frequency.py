@@ -20,6 +20,8 @@ UNLISTED_ZIPF_FREQUENCY = 2.5
 # Lemmatizing only the most frequent forms bounds the loading time; they make up most of any text.
 _LOOKED_UP_FORM_COUNT = 20_000
 _ANALYZED_FORM_COUNT = 10_000
+# Rarer stems barely change a level, and leaving them out saves memory.
+_MIN_STEM_FREQUENCY = 2e-6
 _ANALYZED_LANGUAGES = frozenset({"ar", "ja", "pl", "tr"})
 _PART_SEPARATOR = re.compile("[-' ]")
 _KOREAN_PREDICATE_SUFFIXES = ("하다", "되다", "시키다", "스럽다", "다")
@@ -43,7 +45,7 @@ def get_word_frequencies(lang: TargetLanguage) -> Mapping[str, float]:
     return key_frequencies
 
 
-@lru_cache(maxsize=10_000)
+@lru_cache(maxsize=4096)
 def get_zipf_frequency(lemma: str, lang: TargetLanguage) -> float:
     """Return the Zipf frequency of `lemma`, summed over its inflected forms."""
     key = _get_frequency_key(lemma, lang)
@@ -110,7 +112,7 @@ def _load_stem_frequencies(lang: TargetLanguage) -> Mapping[str, float]:
     for form, frequency in islice(get_word_frequencies(lang).items(), lemmatized_count, None):
         stem = get_stem(form, lang)
         frequencies[stem] = frequencies[stem] + frequency if stem in frequencies else frequency
-    return frequencies
+    return {stem: frequency for stem, frequency in frequencies.items() if frequency >= _MIN_STEM_FREQUENCY}
 
 
 def _lemmatize_forms(forms: Iterable[str], lang: TargetLanguage) -> Iterator[tuple[str, str]]:

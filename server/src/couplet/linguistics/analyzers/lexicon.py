@@ -15,7 +15,7 @@ UNLISTED_FREQUENCY = 2e-7
 # The stream dictionaries take a tenth of the default memory and write no cache file.
 DICTIONARY_FACTORY = StreamDictionaryFactory(cache_max_size=len(TARGET_LANGUAGES))
 
-_LEMMA_CACHE_SIZE = 16_384
+_LEMMA_CACHE_SIZE = 12_288
 _MIN_COMMON_FREQUENCY = 1e-5
 _SUMMED_FORM_COUNT = 10_000
 
