@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Activity, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -33,7 +33,8 @@ type Props = { query: Parameters<typeof useWordList>[0]; onClearFilters: () => v
 export function WordList({ query, onClearFilters }: Props) {
   const { t } = useTranslation();
   // A browser measures the rows of a hidden screen as empty, and the list would mount all of them.
-  const isSuspended = !useIsFocused() && Platform.OS === 'web';
+  // The preview therefore unmounts the list and starts it from the top again.
+  const isHiddenInBrowser = !useIsFocused() && Platform.OS === 'web';
   const formatDue = useFormatDue();
   const {
     data: words,
@@ -53,6 +54,7 @@ export function WordList({ query, onClearFilters }: Props) {
     if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
   }
 
+  if (isHiddenInBrowser) return null;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (words === undefined) {
     return (
@@ -63,37 +65,35 @@ export function WordList({ query, onClearFilters }: Props) {
   }
 
   return (
-    <Activity mode={isSuspended ? 'hidden' : 'visible'}>
-      <FlashList
-        ref={list}
-        testID="word-list"
-        data={words}
-        keyExtractor={(word) => word.id}
-        renderItem={({ item, index }) => (
-          <WordRow
-            word={item}
-            dueLabel={formatDue(item.card)}
-            isFirst={index === 0}
-            isLast={index === words.length - 1}
-          />
-        )}
-        ListEmptyComponent={
-          <StateView
-            icon="search-outline"
-            title={t('words.noMatches.title')}
-            message={t('words.noMatches.message')}
-            action={{ label: t('words.noMatches.action'), onPress: onClearFilters }}
-          />
-        }
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={2}
-        // A newly saved word goes to the top, where it must not be scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </Activity>
+    <FlashList
+      ref={list}
+      testID="word-list"
+      data={words}
+      keyExtractor={(word) => word.id}
+      renderItem={({ item, index }) => (
+        <WordRow
+          word={item}
+          dueLabel={formatDue(item.card)}
+          isFirst={index === 0}
+          isLast={index === words.length - 1}
+        />
+      )}
+      ListEmptyComponent={
+        <StateView
+          icon="search-outline"
+          title={t('words.noMatches.title')}
+          message={t('words.noMatches.message')}
+          action={{ label: t('words.noMatches.action'), onPress: onClearFilters }}
+        />
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      // A newly saved word goes to the top, where it must not be scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
