@@ -1,11 +1,10 @@
 """Imported level lists, which take precedence over bundled lists and estimates."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, any_, func, literal, select
+from sqlalchemy import Text, any_, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
 
@@ -35,6 +34,8 @@ def apply_level_lists(
 ) -> list[list[Token]]:
     """Return `token_lists` with imported levels. Call it in the transaction that stores the tokens."""
     session.execute(select(func.pg_advisory_xact_lock_shared(func.hashtext(f"levels:{lang}"))))
+    if not session.scalar(select(exists().where(LevelListEntry.lang == lang))):
+        return [list(tokens) for tokens in token_lists]
     keys = {get_list_key(token, lang) for tokens in token_lists for token in tokens}
     rows = session.execute(
         select(LevelListEntry.lemma_key, LevelListEntry.level).where(
@@ -42,8 +43,6 @@ def apply_level_lists(
         )
     )
     levels = {row.lemma_key: row.level for row in rows}
-    if not levels:
-        return [list(tokens) for tokens in token_lists]
     return [[_apply_level(token, lang, levels) for token in tokens] for tokens in token_lists]
 
 
@@ -78,7 +77,7 @@ def _find_level(token: Token, lang: TargetLanguage, levels: Mapping[str, str]) -
 
 def _apply_level(token: Token, lang: TargetLanguage, levels: Mapping[str, str]) -> Token:
     level = _find_level(token, lang, levels)
-    return token if level is None else replace(token, level=level, is_level_estimated=False)
+    return token if level is None else token._replace(level=level, is_level_estimated=False)
 
 
 def _apply_stored_level(

@@ -45,7 +45,7 @@ def get_word_frequencies(lang: TargetLanguage) -> Mapping[str, float]:
     return key_frequencies
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=8192)
 def get_zipf_frequency(lemma: str, lang: TargetLanguage) -> float:
     """Return the Zipf frequency of `lemma`, summed over its inflected forms."""
     key = _get_frequency_key(lemma, lang)

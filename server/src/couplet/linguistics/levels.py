@@ -12,7 +12,7 @@ from couplet.linguistics.frequency import get_zipf_frequency
 from couplet.linguistics.languages import TargetLanguage
 from couplet.linguistics.normalization import normalize_key
 from couplet.linguistics.tokenization import tokenize_text
-from couplet.linguistics.tokens import Token
+from couplet.linguistics.tokens import PartOfSpeech, Token
 
 # The lowest Zipf frequency of each level but the last, easiest first.
 _MIN_ZIPF_FREQUENCIES: dict[Framework, tuple[float, ...]] = {
@@ -37,10 +37,7 @@ def is_vocabulary(token: Token) -> bool:
 
 def get_list_key(token: Token, lang: TargetLanguage) -> str | None:
     """Return the key of `token` in a level list, or None if lists do not grade it."""
-    # Japanese lists leave out the basic particles and hold rare homographs of them (と, で, だ).
-    if not is_vocabulary(token) or (lang == "ja" and token.pos == "particle"):
-        return None
-    return normalize_key(token.lemma, lang)
+    return _get_lemma_list_key(token.lemma, token.pos, lang) if is_vocabulary(token) else None
 
 
 def index_level_list(entries: Iterable[tuple[str, str]], lang: TargetLanguage) -> dict[str, str]:
@@ -61,11 +58,16 @@ def index_level_list(entries: Iterable[tuple[str, str]], lang: TargetLanguage) -
     return word_levels | lemma_levels if lang == "ja" else lemma_levels | word_levels
 
 
+def _get_lemma_list_key(lemma: str, pos: PartOfSpeech | None, lang: TargetLanguage) -> str | None:
+    # Japanese lists leave out the basic particles and hold rare homographs of them (と, で, だ).
+    return None if lang == "ja" and pos == "particle" else normalize_key(lemma, lang)
+
+
 def _assign_level(token: Token, lang: TargetLanguage) -> Token:
     if not is_vocabulary(token):
         return token
-    level, is_level_estimated = _get_level(token.lemma, get_list_key(token, lang), lang)
-    # This runs for every word of a track, and `dataclasses.replace` takes three times as long.
+    level, is_level_estimated = _get_level(token.lemma, token.pos, lang)
+    # This runs for every word of a track, and `Token._replace` takes twice as long.
     return Token(
         token.text,
         token.lemma,
@@ -81,8 +83,9 @@ def _assign_level(token: Token, lang: TargetLanguage) -> Token:
 
 
 @lru_cache(maxsize=20_000)
-def _get_level(lemma: str, list_key: str | None, lang: TargetLanguage) -> tuple[str, bool]:
+def _get_level(lemma: str, pos: PartOfSpeech | None, lang: TargetLanguage) -> tuple[str, bool]:
     """Return the level of `lemma` and whether it is an estimate."""
+    list_key = _get_lemma_list_key(lemma, pos, lang)
     bundled_list = _load_bundled_list(lang)
     if list_key is not None and list_key in bundled_list:
         return bundled_list[list_key], False

@@ -5,6 +5,7 @@ The API process imports this module, so it imports no analyzer.
 
 import re
 import unicodedata
+from functools import lru_cache
 
 _INVISIBLE_CHARACTERS = "\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\ufeff"
 _ARABIC_VOWEL_MARKS = "".join(map(chr, range(0x064B, 0x0653))) + "\u0670"
@@ -12,6 +13,8 @@ _ARABIC_TATWEEL = "\u0640"
 _STRESS_MARKS = "\u0300\u0301"
 
 _COMMON_TRANSLATION = str.maketrans("\u2019\u02bc\u2010\u2011", "''--", _INVISIBLE_CHARACTERS)
+# `str.translate` is slow on non-ASCII text, and most words have nothing to translate.
+_TRANSLATED_CHARACTER = re.compile(f"[{''.join(map(chr, _COMMON_TRANSLATION))}]")
 _LANGUAGE_TRANSLATIONS = {
     "ar": str.maketrans("أإآٱ", "\u0627" * 4, _ARABIC_VOWEL_MARKS + _ARABIC_TATWEEL),
     "ru": str.maketrans("ёѐѝ", "\u0435\u0435и", _STRESS_MARKS),
@@ -34,9 +37,12 @@ def convert_to_lowercase(text: str, lang: str) -> str:
 
 def normalize_spelling(text: str) -> str:
     """Return `text` in NFC with ASCII apostrophes and hyphens and no invisible characters."""
-    return normalize_text(text.translate(_COMMON_TRANSLATION))
+    if _TRANSLATED_CHARACTER.search(text):
+        text = text.translate(_COMMON_TRANSLATION)
+    return normalize_text(text)
 
 
+@lru_cache(maxsize=4096)
 def normalize_key(text: str, lang: str) -> str:
     """Return the key under which the word or expression `text` is stored and looked up.
 

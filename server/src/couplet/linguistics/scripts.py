@@ -1,7 +1,6 @@
 """Recognizes the words that are not written in the script of their language."""
 
 from collections.abc import Mapping
-from dataclasses import replace
 from functools import cache
 
 import regex
@@ -26,7 +25,7 @@ def mark_foreign_words(tokens: list[Token], text: str, lang: TargetLanguage) -> 
     if not foreign_letter.search(text):
         return tokens
     return [
-        replace(token, lemma=token.text, pos="name")
+        token._replace(lemma=token.text, pos="name")
         if token.pos not in {"name", "number"} and foreign_word.fullmatch(token.text)
         else token
         for token in tokens

@@ -1,8 +1,8 @@
 """Runs the analyzer of a language. The tokens have no level yet."""
 
+import gc
 import re
 from collections.abc import Iterator
-from dataclasses import replace
 from functools import cache
 from importlib import import_module
 from itertools import accumulate
@@ -58,6 +58,9 @@ def tokenize_text(text: str, lang: TargetLanguage) -> list[Token]:
 def _load_analyzer(lang: TargetLanguage) -> Analyzer:
     module = import_module(f"couplet.linguistics.analyzers.{_ANALYZER_MODULES[lang]}")
     analyzer: Analyzer = module.create_analyzer()
+    # The analyzer's tables live as long as the process; unfrozen, every full collection would scan them.
+    gc.collect()
+    gc.freeze()
     return analyzer
 
 
@@ -68,7 +71,7 @@ def _analyze_chunks(text: str, analyzer: Analyzer) -> Iterator[Token]:
             if offset == 0:
                 yield token
             else:
-                yield replace(token, start=token.start + offset, end=token.end + offset)
+                yield token._replace(start=token.start + offset, end=token.end + offset)
 
 
 def _convert_offsets_to_utf16(tokens: list[Token], text: str) -> list[Token]:
@@ -76,4 +79,4 @@ def _convert_offsets_to_utf16(tokens: list[Token], text: str) -> list[Token]:
         return tokens
     unit_counts = (2 if character > _MAX_BMP_CHARACTER else 1 for character in text)
     offsets = list(accumulate(unit_counts, initial=0))
-    return [replace(token, start=offsets[token.start], end=offsets[token.end]) for token in tokens]
+    return [token._replace(start=offsets[token.start], end=offsets[token.end]) for token in tokens]

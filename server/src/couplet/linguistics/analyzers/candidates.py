@@ -1,8 +1,7 @@
 """The possible analyses of a word, before its context selects one."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from couplet.linguistics.tokens import PartOfSpeech
 
@@ -46,8 +45,7 @@ PARTS_OF_SPEECH: Mapping[Tag, PartOfSpeech | None] = {
 }
 
 
-@dataclass(frozen=True, slots=True)
-class Candidate:
+class Candidate(NamedTuple):
     """One analysis of a word; `weight` is its likelihood relative to the word's other analyses."""
 
     lemma: str

@@ -1,7 +1,6 @@
 """Dutch words."""
 
 import re
-from dataclasses import replace
 from functools import partial
 
 from couplet.linguistics.analyzers.candidates import PARTS_OF_SPEECH, VERB_TAGS, Candidate
@@ -166,7 +165,7 @@ def _find_candidates(morphology: Morphology, spelling: str, is_capital_distincti
         spelling = spelling[: diminutive.end(1)]
     # The bare stem is a verb only next to ik or je, or in an imperative.
     return [
-        replace(candidate, weight=candidate.weight * _BARE_STEM_WEIGHT)
+        candidate._replace(weight=candidate.weight * _BARE_STEM_WEIGHT)
         if candidate.tag == "finite" and candidate.lemma in _STEM_INFINITIVES.apply(form)
         else candidate
         for candidate in morphology.find_candidates(spelling, is_capital_distinctive)

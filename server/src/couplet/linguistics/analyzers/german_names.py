@@ -1,7 +1,6 @@
 """Tells German names from nouns, which are capitalized too."""
 
 import re
-from dataclasses import replace
 
 from couplet.linguistics.analyzers.lexicon import Lexicon
 from couplet.linguistics.tokens import Token
@@ -67,7 +66,7 @@ class GermanNameFinder:
 def mark_surnames(tokens: list[Token]) -> list[Token]:
     """Return `tokens` with a noun after a title marked as a name, unless a determiner precedes the title."""
     return [
-        replace(token, lemma=token.text, pos="name") if _is_surname(tokens, index) else token
+        token._replace(lemma=token.text, pos="name") if _is_surname(tokens, index) else token
         for index, token in enumerate(tokens)
     ]
 

@@ -85,6 +85,8 @@ def align_furigana(text: str, reading: str) -> tuple[RubySegment, ...]:
     if _KANA.fullmatch(text):
         return ()
     runs = _KANA_OR_OTHER_RUN.findall(text)
+    if len(runs) == 1:
+        return (RubySegment(text, reading),)
     shortest, longest = (_match_runs(runs, reading, pattern) for pattern in ("(.+?)", "(.+)"))
     if shortest is None or shortest != longest:
         return (RubySegment(text, reading),)

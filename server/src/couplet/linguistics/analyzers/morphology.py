@@ -6,7 +6,6 @@ verb because `contaba` has that lemma.
 """
 
 import re
-from dataclasses import replace
 
 from couplet.linguistics.analyzers.candidates import Candidate
 from couplet.linguistics.analyzers.inflection import Inflection
@@ -79,8 +78,7 @@ class Morphology:
         for index in indexes:
             if self._lexicon.get_lemma(form[index:]):
                 return [
-                    replace(
-                        candidate,
+                    candidate._replace(
                         lemma=form[:index] + candidate.lemma,
                         weight=candidate.weight * (0.05 if candidate.tag == "finite" else 1),
                     )

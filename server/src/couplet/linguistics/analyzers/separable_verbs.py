@@ -1,7 +1,7 @@
 """Rejoins the German and Dutch verbs whose particle stands apart from them."""
 
 from collections.abc import Callable, Set
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 from couplet.linguistics.analyzers.candidates import VERB_TAGS, Candidate
 from couplet.linguistics.analyzers.tagger import Tagger, create_token
@@ -41,7 +41,7 @@ class SeparableVerbAnalyzer:
             word, verb = clause[verb_index]
             lemma = particle.spelling.lower() + verb.lemma
             if self.is_verb(lemma):
-                joined_verb = replace(verb, lemma=lemma)
+                joined_verb = verb._replace(lemma=lemma)
                 clause[verb_index] = (word, joined_verb)
                 clause[particle_index] = (particle, joined_verb)
                 return

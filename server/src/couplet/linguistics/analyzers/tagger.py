@@ -177,9 +177,12 @@ class Tagger:
         ]
 
     def _select_candidates(self, words: list[Word]) -> list[Candidate]:
+        candidate_lists = [self._get_candidates_in_context(words, index) for index in range(len(words))]
+        if all(len(candidates) == 1 for candidates in candidate_lists):
+            return [candidates[0] for candidates in candidate_lists]
         paths: dict[Context, _Path] = {"clause_start": _Path(1.0)}
-        for index in range(len(words)):
-            paths = self._extend_paths(paths, self._get_candidates_in_context(words, index))
+        for candidates in candidate_lists:
+            paths = self._extend_paths(paths, candidates)
         path = paths[max(paths, key=lambda key: paths[key].score * _CLAUSE_END_FACTORS.get(key, 1))]
         selected = []
         while path.candidate and path.previous:

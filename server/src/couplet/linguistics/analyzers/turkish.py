@@ -68,6 +68,7 @@ _DERIVATIONAL_SUFFIXES = _compile_suffixes("(?:lIk|lI|sIz|CI|sAl|y?ICI)+")
 _UNAMBIGUOUS_VERB_SUFFIX = _compile_suffixes("I?yor|mIş|mAK|mAy|y?ACAK|mAz|DIğI|y?ArAk")
 _PAST_COPULA = _compile_suffixes("DI(?!r)|mIş|sA")
 _ABSTRACT_NOUN = _compile_suffixes(".{3,}lIk")
+_LAST_BACK_VOWEL = re.compile("[aıou][^eiöü]*$")
 _NOUN_ONLY_ENDINGS = ("lar", "ler", "da", "de", "ta", "te", "dan", "den", "tan", "ten")
 _DEVOICED_CONSONANTS = {"b": "p", "c": "ç", "d": "t", "ğ": "k", "g": "k"}
 _MIN_STEM_LENGTH = 2
@@ -194,9 +195,9 @@ class _TurkishMorphology:
 def _split_suffixes(form: str, pattern: re.Pattern[str]) -> Iterator[tuple[str, str]]:
     """Yield each stem of `form`, in its dictionary spelling, that `pattern` can follow."""
     for index in range(_MIN_STEM_LENGTH, len(form) + 1):
-        stem, suffixes = form[:index], form[index:]
         if not pattern.fullmatch(form, index):
             continue
+        stem, suffixes = form[:index], form[index:]
         yield stem, suffixes
         if suffixes and stem[-1] in _DEVOICED_CONSONANTS:
             yield stem[:-1] + _DEVOICED_CONSONANTS[stem[-1]], suffixes
@@ -205,7 +206,7 @@ def _split_suffixes(form: str, pattern: re.Pattern[str]) -> Iterator[tuple[str, 
 
 
 def _form_infinitive(stem: str) -> str:
-    return stem + ("mak" if re.search("[aıou][^eiöü]*$", stem) else "mek")
+    return stem + ("mak" if _LAST_BACK_VOWEL.search(stem) else "mek")
 
 
 def create_analyzer() -> Analyzer:
