@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select, update
 
 from couplet.errors import InvalidInputError
+from couplet.levels.service import update_track_levels
 from couplet.subtitles.captions import Caption, CaptionSet, PreparedCue
 from couplet.subtitles.ingestion import append_cues, finish_track, ingest_captions
 from couplet.subtitles.models import Cue, SubtitleTrack
@@ -88,6 +89,42 @@ def test_a_repeated_request_is_not_modified(session, video, get_tracks):
     create_track(session, video, ["Hola."])
     response = get_tracks(**{"If-None-Match": get_tracks().headers["ETag"]})
     assert (response.status_code, response.content) == (304, b"")
+
+
+def test_a_repeated_request_does_not_read_the_cues_again(session, video, get_tracks):
+    create_track(session, video, ["Hola."])
+    expected_body = get_tracks().json()
+    session.execute(update(Cue).values(text="Adiós."))
+    assert get_tracks().json() == expected_body
+
+
+def test_changed_levels_invalidate_the_cached_body(session, video, get_tracks):
+    track = create_track(session, video, ["gato"])
+    get_tracks()
+    update_track_levels(session, track.id, "es", {"gato": "C2"})
+    assert get_tracks().json()["target"]["words"][0]["level"] == "C2"
+
+
+@pytest.mark.parametrize(("line", "lang"), [("target", "es"), ("native", "en")])
+def test_replaced_captions_invalidate_the_cached_body(session, video, get_tracks, line, lang):
+    create_track(session, video, ["Hola."])
+    create_track(session, video, ["Hello."], lang="en")
+    get_tracks()
+    create_track(session, video, ["No."], lang=lang)
+    assert get_tracks().json()[line]["cues"][0]["text"] == "No."
+
+
+def test_a_changed_title_invalidates_the_cached_body(session, video, get_tracks):
+    create_track(session, video, ["Hola."])
+    get_tracks()
+    video.title = "Saludos"
+    assert get_tracks().json()["video"]["title"] == "Saludos"
+
+
+def test_each_encoding_has_its_own_cached_body(session, video, get_tracks):
+    create_track(session, video, ["Hola."])
+    responses = [get_tracks(**{"Accept-Encoding": encoding}) for encoding in ("br", "gzip", "identity")]
+    assert [response.json()["target"]["cues"][0]["text"] for response in responses] == ["Hola."] * 3
 
 
 def test_an_appended_chunk_changes_the_etag_and_continues_the_indexes(session, video, get_tracks):

@@ -3,11 +3,11 @@
 from collections import Counter
 from collections.abc import Iterable
 from hashlib import sha256
+from operator import itemgetter
 from typing import Any
 
 import orjson
-from sqlalchemy import literal, select
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import Text, cast, literal, select
 from sqlalchemy.orm import Session
 
 from couplet.subtitles.models import Cue
@@ -53,13 +53,13 @@ def serialize_tracks(session: Session, outline: VideoTracks) -> bytes:
 
 
 def load_cues(session: Session, track: Track, with_tokens: bool) -> dict[str, Any]:
-    tokens_column = Cue.tokens if with_tokens else literal([], JSONB)
+    tokens_column = cast(Cue.tokens, Text) if with_tokens else literal("[]")
     rows = session.execute(
         select(Cue.index, Cue.sentence_index, Cue.start_ms, Cue.end_ms, Cue.text, tokens_column)
         .where(Cue.track_id == track.id)
         .order_by(Cue.index)
     ).all()
-    token_lists = [[(serialize_word(token), token["start"]) for token in row[-1]] for row in rows]
+    token_lists = [parse_tokens(row[-1]) for row in rows]
     words = order_words(word for tokens in token_lists for word, _ in tokens)
     word_indexes = {word: index for index, word in enumerate(words)}
     cues = [
@@ -73,14 +73,33 @@ def load_cues(session: Session, track: Track, with_tokens: bool) -> dict[str, An
         }
         for (index, sentence_index, start_ms, end_ms, text, _), tokens in zip(rows, token_lists, strict=True)
     ]
-    return {"words": [orjson.Fragment(word) for word in words], "cues": cues}
+    return {"words": [orjson.Fragment(word) for word in words.values()], "cues": cues}
 
 
-def serialize_word(token: dict[str, Any]) -> bytes:
-    return orjson.dumps({name: token[name] for name in WORD_FIELDS if name in token})
+def parse_tokens(tokens_json: str) -> list[tuple[bytes, int]]:
+    """Return the word, as JSON, and the start offset of each token.
+
+    Parsing one cue at a time frees its dictionaries before they trigger a garbage collection.
+    """
+    pairs = []
+    for token in orjson.loads(tokens_json):
+        start = token.pop("start")
+        del token["end"]
+        pairs.append((orjson.dumps(token), start))
+    return pairs
 
 
-def order_words(words: Iterable[bytes]) -> list[bytes]:
-    """Order the distinct `words` for compression: short indexes for frequent ones, similar ones adjacent."""
-    by_frequency = [word for word, _ in Counter(words).most_common()]
-    return by_frequency[:SHORT_INDEX_COUNT] + sorted(by_frequency[SHORT_INDEX_COUNT:])
+def sort_fields(word: bytes) -> bytes:
+    fields = orjson.loads(word)
+    return orjson.dumps({name: fields[name] for name in WORD_FIELDS if name in fields})
+
+
+def order_words(words: Iterable[bytes]) -> dict[bytes, bytes]:
+    """Map the distinct `words` to their JSON with sorted fields.
+
+    The order suits compression: frequent words have short indexes, and similar ones are adjacent.
+    """
+    by_frequency = [(word, sort_fields(word)) for word, _ in Counter(words).most_common()]
+    return dict(
+        by_frequency[:SHORT_INDEX_COUNT] + sorted(by_frequency[SHORT_INDEX_COUNT:], key=itemgetter(1))
+    )

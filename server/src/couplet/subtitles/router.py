@@ -1,3 +1,6 @@
+import gzip
+from collections.abc import Callable
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 
@@ -9,6 +12,7 @@ from sqlalchemy.orm import Session
 from couplet.auth.dependencies import CurrentUser
 from couplet.dependencies import CurrentRuntime, DatabaseSession
 from couplet.runtime import Runtime
+from couplet.subtitles.body_cache import BodyCache
 from couplet.subtitles.fetching import request_fetches
 from couplet.subtitles.responses import build_outline, compute_etag, serialize_tracks
 from couplet.subtitles.schemas import LanguagePair, VideoTracks
@@ -17,7 +21,14 @@ from couplet.subtitles.tasks import fetch_captions
 from couplet.users.models import User
 from couplet.videos.schemas import VideoId
 
-BROTLI_QUALITY = 5
+# In order of preference: Brotli's window spans the whole track, and gzip's a few minutes of it.
+ENCODERS: dict[str, Callable[[bytes], bytes]] = {
+    "br": partial(brotli.compress, quality=5),
+    "gzip": partial(gzip.compress, compresslevel=5),
+}
+
+# The ETag determines the whole body, which is the same for every user, so an entry is never stale.
+body_cache = BodyCache(max_size_bytes=32_000_000)
 
 router = APIRouter(prefix="/videos/{video_id}/tracks", tags=["subtitles"])
 
@@ -42,11 +53,11 @@ def get_tracks(
     headers = {"ETag": compute_etag(outline), "Cache-Control": "private, no-cache", "Vary": "Accept-Encoding"}
     if if_none_match and headers["ETag"].removeprefix("W/") in if_none_match:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    body = serialize_tracks(session, outline)
-    # Brotli's window spans the whole track, where that of the gzip middleware spans a few minutes of it.
-    if "br" in request.headers.get("Accept-Encoding", "").replace(",", " ").split():
-        body = brotli.compress(body, quality=BROTLI_QUALITY)
-        headers["Content-Encoding"] = "br"
+    if encoding := select_encoding(request):
+        headers["Content-Encoding"] = encoding
+    body = body_cache.get_or_build(
+        (headers["ETag"], encoding), lambda: encode_body(serialize_tracks(session, outline), encoding)
+    )
     return Response(body, media_type="application/json", headers=headers)
 
 
@@ -62,6 +73,15 @@ def retry_caption_fetch(
     if langs := load_video_state(session, video_id, languages).list_missing_langs():
         count_source_request(runtime, user)
         start_fetches(runtime, session, video_id, langs)
+
+
+def select_encoding(request: Request) -> str | None:
+    accepted_encodings = request.headers.get("Accept-Encoding", "").replace(",", " ").split()
+    return next((encoding for encoding in ENCODERS if encoding in accepted_encodings), None)
+
+
+def encode_body(body: bytes, encoding: str | None) -> bytes:
+    return ENCODERS[encoding](body) if encoding else body
 
 
 def count_source_request(runtime: Runtime, user: User) -> None:
