@@ -31,7 +31,8 @@ type ReceivedTrack = Omit<Schemas['Track'], 'cues'> & {
 export function expandTrack({ words, cues, ...summary }: ReceivedTrack): Track {
   const expandToken = ([wordIndex = -1, start = 0]: number[]): Token[] => {
     const word = words[wordIndex];
-    return word ? [{ ...word, start, end: start + word.text.length }] : [];
+    // In V8, a literal that adds properties after a spread is about three times slower.
+    return word ? [{ start, end: start + word.text.length, ...word }] : [];
   };
   return {
     ...summary,

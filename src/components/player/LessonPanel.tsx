@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -53,6 +53,8 @@ export function LessonPanel({
   const hasLanguageModel = useAccount().data?.features.languageModel ?? false;
   const { isNativeHidden, isTargetHidden } = useListeningMode(player);
   const [linesHeight, setLinesHeight] = useState(layout.lineAreaHeight);
+  // The list measures its rows synchronously on mount, which would delay the first line.
+  const isTranscriptMounted = useDeferredValue(true, false);
 
   const sheet = sheets.current;
   const selection = sheet?.kind === 'word' ? sheet.selection : null;
@@ -114,6 +116,8 @@ export function LessonPanel({
               {t('player.listening.transcriptHidden')}
             </AppText>
           </View>
+        ) : !isTranscriptMounted ? (
+          <View style={styles.fill} />
         ) : (
           <Transcript
             key={lesson.trackId}
