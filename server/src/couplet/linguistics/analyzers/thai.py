@@ -11,7 +11,7 @@ from couplet.linguistics.thai_corpus import (
     load_dictionary_words,
     load_word_counts,
     split_clusters,
-    tag_words,
+    tag_word,
 )
 from couplet.linguistics.tokens import Analyzer, PartOfSpeech, Token
 
@@ -75,10 +75,11 @@ def _analyze_thai_run(run: re.Match[str], word_costs: Mapping[str, float]) -> It
     words = find_cheapest_segmentation(clusters, word_costs)
     decomposed_ends = {match.end() for match in _DECOMPOSED_VOWEL.finditer(run[0])}
     start = 0
-    for word, tag in zip(words, tag_words(words), strict=True):
+    for word in words:
         end = start
         for character in word:
             end += 2 if character in _COMPOSED_VOWELS and end + 2 in decomposed_ends else 1
         offset = run.start()
-        yield Token(run[0][start:end], word, offset + start, offset + end, _PARTS_OF_SPEECH.get(tag))
+        pos = _PARTS_OF_SPEECH.get(tag_word(word))
+        yield Token(run[0][start:end], word, offset + start, offset + end, pos)
         start = end
