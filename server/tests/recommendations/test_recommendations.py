@@ -1,5 +1,3 @@
-from dataclasses import replace
-
 import pytest
 
 from couplet.linguistics.tokens import Token
@@ -11,7 +9,7 @@ from dev.testing.accounts import create_learner
 from dev.testing.sample_videos import create_track, create_video
 
 EASY_WORD = Token("casa", "casa", 0, 4, level="A1")
-HARD_WORD = replace(EASY_WORD, text="ábside", lemma="ábside", level="C2")
+HARD_WORD = EASY_WORD._replace(text="ábside", lemma="ábside", level="C2")
 
 
 def add_video(session, easy_percentage, **columns):
