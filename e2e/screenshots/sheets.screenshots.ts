@@ -12,7 +12,14 @@ import {
   getSheetButton,
   MARKET_VIDEO_ID,
 } from '../support/lookups';
-import { closeSheet, getTargetLine, longPressWord, openLine, tapWord } from '../support/player';
+import {
+  closeSheet,
+  getTargetLine,
+  longPressWord,
+  openLine,
+  tapWord,
+  waitForSheet,
+} from '../support/player';
 import { changeResponse, failResponse, stallResponse } from '../support/responses';
 import { captureScreen } from '../support/screenshots';
 
@@ -147,6 +154,7 @@ test('before you watch', async ({ page, signIn }) => {
     'demo-es-004',
   );
   await page.getByRole('button', { name: /^Before you watch/ }).click();
+  await waitForSheet(page);
   await getSheetButton(page, 'Save').first().click();
   await getSheetButton(page, 'I know it').nth(1).click();
   await captureSheet(page, '14 of 15', 'before-you-watch');

@@ -98,9 +98,13 @@ export async function longPressWord(page: Page, word: string): Promise<void> {
 }
 
 /** Waits for the sheet to slide in, since Playwright would scroll to a control that is still outside. */
+export async function waitForSheet(page: Page): Promise<void> {
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.95 });
+}
+
 export async function openPlayerOptions(page: Page): Promise<void> {
   await getButton(page, 'Player options').click();
-  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.95 });
+  await waitForSheet(page);
 }
 
 export async function closeSheet(page: Page): Promise<void> {
